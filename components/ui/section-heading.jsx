@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { cn } from '@/lib/cn';
+
+/** `action` is an optional element at the right, usually a small TextLink. */
+export function SectionHeading({ title, action, className }) {
+	return (
+		<View className={cn('mt-1 flex-row items-center justify-between gap-3', className)}>
+			<Text variant="rowTitle" role="heading" className="shrink">
+				{title}
+			</Text>
+			{action}
+		</View>
+	);
+}
