@@ -1,0 +1,59 @@
+"""Decides which hosts an import may request, and which one receives credentials."""
+
+from collections.abc import Iterable
+from fnmatch import fnmatchcase
+from typing import Any
+from urllib.parse import urlsplit
+
+from requests import PreparedRequest, RequestException, Response
+from requests.adapters import HTTPAdapter
+from requests.auth import AuthBase
+from urllib3.util import Retry
+
+DEFAULT_PORTS = {"http": 80, "https": 443}
+RETRY_POLICY = Retry(
+    total=3,
+    backoff_factor=0.5,
+    status_forcelist=(429, 500, 502, 503, 504),
+    raise_on_status=False,
+    retry_after_max=300,
+)
+
+
+class HostNotAllowedError(RequestException):
+    def __init__(self, host: str) -> None:
+        super().__init__(f"the host {host} is not in the insurer's allowed_hosts")
+
+
+def get_host(url: str) -> str:
+    """Return the lowercase host name of `url`, with its port unless that is the default."""
+    parts = urlsplit(url)
+    if parts.port in (None, DEFAULT_PORTS.get(parts.scheme)):
+        return parts.hostname or ""
+    return f"{parts.hostname}:{parts.port}"
+
+
+def _get_origin(url: str) -> str:
+    return f"{urlsplit(url).scheme}://{get_host(url)}"
+
+
+class HostPolicyAdapter(HTTPAdapter):
+    """Applies the policy in the transport, through which each redirect also passes."""
+
+    def __init__(
+        self, allowed_hosts: Iterable[str], auth: AuthBase | None, auth_url: str | None
+    ) -> None:
+        super().__init__(max_retries=RETRY_POLICY)
+        self._host_patterns = [get_host(f"https://{host}") for host in allowed_hosts]
+        self._auth = auth
+        self._auth_origin = auth_url and _get_origin(auth_url)
+
+    def send(self, request: PreparedRequest, *args: Any, **kwargs: Any) -> Response:
+        url = str(request.url)
+        host = get_host(url)
+        if not any(fnmatchcase(host, pattern) for pattern in self._host_patterns):
+            raise HostNotAllowedError(host)
+        if self._auth and _get_origin(url) == self._auth_origin:
+            # A redirect reuses the original request, so only a copy may hold the credentials.
+            request = self._auth(request.copy())
+        return super().send(request, *args, **kwargs)
