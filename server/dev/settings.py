@@ -1,0 +1,42 @@
+"""Development secrets, and the addresses of the stand-ins."""
+
+import os
+from pathlib import Path
+
+from forecost.settings import Settings
+
+API_PORT = 5001
+FAKES_PORT = 5002
+# The host in URLs that the app opens. A phone needs this computer's address on the network.
+DEV_HOST = os.environ.get("DEV_HOST", "localhost")
+DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql:///forecost")
+REDIS_URL = os.environ.get("REDIS_URL", "redis://127.0.0.1:6379/0")
+GENERATED_DIRECTORY = Path(__file__).parent / "generated"
+
+GOOGLE_CLIENT_ID = "forecost-development.apps.example"
+FACEBOOK_APP_ID = "100000000000001"
+FACEBOOK_APP_SECRET = "development-facebook-app-secret"
+
+
+def build_fakes_url(fakes_port: int) -> str:
+    return f"http://127.0.0.1:{fakes_port}"
+
+
+def build_dev_settings(
+    database_url: str = DATABASE_URL, api_port: int = API_PORT, fakes_port: int = FAKES_PORT
+) -> Settings:
+    fakes_url = build_fakes_url(fakes_port)
+    return Settings(
+        database_url=database_url,
+        redis_url=REDIS_URL,
+        public_url=f"http://{DEV_HOST}:{api_port}",
+        session_secret="development-session-secret-0123456789",
+        token_encryption_keys=["ZGV2ZWxvcG1lbnQtZW5jcnlwdGlvbi1rZXktMDEyMzQ="],
+        google_client_ids=[GOOGLE_CLIENT_ID],
+        google_jwks_url=f"{fakes_url}/google/keys",
+        facebook_app_id=FACEBOOK_APP_ID,
+        facebook_app_secret=FACEBOOK_APP_SECRET,
+        facebook_graph_url=f"{fakes_url}/facebook",
+        geocoder_url=f"{fakes_url}/geocoder",
+        insurers_file=os.environ.get("INSURERS_FILE", GENERATED_DIRECTORY / "insurers.toml"),
+    )

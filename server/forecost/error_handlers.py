@@ -1,0 +1,63 @@
+"""Turns every failure into an `ErrorResponse`."""
+
+import logging
+from http import HTTPStatus
+from typing import cast
+
+from flask import Flask, request
+from flask.typing import ResponseReturnValue
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
+from werkzeug.exceptions import HTTPException, NotFound, UnsupportedMediaType
+
+from forecost.api import ErrorResponse, RequestValidationError
+from forecost.errors import ApiError, InvalidFieldsError
+
+logger = logging.getLogger(__name__)
+
+
+def register_error_handlers(app: Flask) -> None:
+    app.before_request(_refuse_nul_in_path)
+    app.before_request(_refuse_non_json_body)
+    app.register_error_handler(ApiError, _handle_api_error)
+    app.register_error_handler(RequestValidationError, _handle_validation_error)
+    app.register_error_handler(HTTPException, _handle_http_error)
+    app.register_error_handler(OperationalError, _handle_database_outage)
+
+
+def _refuse_nul_in_path() -> None:
+    # PostgreSQL cannot compare a NUL character, and no schema validates path parameters.
+    if "\x00" in request.path:
+        raise NotFound
+
+
+def _refuse_non_json_body() -> None:
+    # spectree skips validation of a body that has a form content type.
+    if request.method in ("POST", "PATCH") and request.mimetype and not request.is_json:
+        raise UnsupportedMediaType("Content-Type must be application/json.")
+
+
+def _handle_api_error(error: ApiError) -> ResponseReturnValue:
+    fields = error.fields if isinstance(error, InvalidFieldsError) else None
+    body = ErrorResponse(code=error.code, message=str(error), fields=fields)
+    return body.model_dump(exclude_none=True), error.status
+
+
+def _handle_validation_error(error: RequestValidationError) -> ResponseReturnValue:
+    details = cast(ValidationError, error.__cause__).errors()
+    fields = {".".join(map(str, detail["loc"])) or "body": detail["msg"] for detail in details}
+    return _handle_api_error(InvalidFieldsError(fields))
+
+
+def _handle_http_error(error: HTTPException) -> ResponseReturnValue:
+    code = error.name.lower().replace(" ", "_")
+    body = ErrorResponse(code=code, message=error.description or error.name)
+    headers = [header for header in error.get_headers() if header[0] != "Content-Type"]
+    return body.model_dump(exclude_none=True), error.code or 500, headers
+
+
+def _handle_database_outage(error: OperationalError) -> ResponseReturnValue:
+    logger.error("The database is unavailable: %s", type(error.orig).__name__)
+    return _handle_api_error(
+        ApiError(HTTPStatus.SERVICE_UNAVAILABLE, "unavailable", "The database is unavailable.")
+    )

@@ -1,0 +1,77 @@
+import os
+from pathlib import Path
+
+import pytest
+from sqlalchemy import text
+
+from dev.databases import create_temporary_database
+from dev.fakes.app import create_fakes_app
+from dev.http_server import serve_in_thread
+from dev.settings import build_dev_settings, build_fakes_url
+from forecost.app import create_app
+from forecost.extensions import db
+from tests.support.sessions import sign_in
+
+
+@pytest.fixture(scope="session")
+def public_samples():
+    directory = os.environ.get("PUBLIC_SAMPLES_DIRECTORY")
+    if not directory:
+        pytest.skip("PUBLIC_SAMPLES_DIRECTORY is not set")
+    return Path(directory)
+
+
+@pytest.fixture(scope="session")
+def fakes_port():
+    with serve_in_thread(create_fakes_app()) as port:
+        yield port
+
+
+@pytest.fixture(scope="session")
+def fakes_url(fakes_port):
+    return build_fakes_url(fakes_port)
+
+
+@pytest.fixture(scope="session")
+def shared_app(fakes_port):
+    with create_temporary_database() as database_url:
+        app = create_app(build_dev_settings(database_url, fakes_port=fakes_port))
+        app.testing = True
+        with app.app_context():
+            db.create_all()
+        yield app
+
+
+@pytest.fixture
+def app(shared_app):
+    """The application, with no users and no insurers."""
+    yield shared_app
+    with shared_app.app_context():
+        db.session.execute(text("TRUNCATE app_user, insurer CASCADE"))
+        db.session.commit()
+
+
+@pytest.fixture
+def app_context(app):
+    """For tests that call the database directly. A request would share this context's session."""
+    with app.app_context():
+        yield
+
+
+@pytest.fixture
+def settings(app, monkeypatch):
+    """A copy of the application's settings that a test may change."""
+    copied_settings = app.config["SETTINGS"].model_copy()
+    monkeypatch.setitem(app.config, "SETTINGS", copied_settings)
+    return copied_settings
+
+
+@pytest.fixture
+def anonymous_client(app):
+    return app.test_client()
+
+
+@pytest.fixture
+def client(app):
+    """The client of a new, signed-in user."""
+    return sign_in(app)
