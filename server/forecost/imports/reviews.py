@@ -1,0 +1,70 @@
+"""Imports an insurer's reviews from a CSV file of npi, stars, text and date."""
+
+import re
+from collections import Counter
+from collections.abc import Callable, Iterator, Mapping
+from datetime import date
+from functools import cache, partial
+from pathlib import Path
+from typing import NamedTuple
+
+from sqlalchemy import delete, insert
+
+from forecost.errors import SourceError
+from forecost.extensions import db
+from forecost.imports.csv_files import read_csv_rows
+from forecost.imports.dates import detect_day_first, parse_date
+from forecost.providers.models import Review
+
+COLUMNS = ("npi", "stars", "text", "date")
+NPI_PATTERN = re.compile(r"[0-9]{10}")
+STARS_PATTERN = re.compile(r"([1-5])(?:[.,]0+)?")
+
+
+class ReviewRecord(NamedTuple):
+    npi: int
+    stars: int
+    text: str
+    date: date
+
+
+def replace_reviews(insurer_id: str, path: Path, discards: Counter[str]) -> int:
+    """Replace the insurer's reviews with those in `path`, and return their number."""
+    rows = [
+        {"insurer_id": insurer_id, **review._asdict()} for review in read_reviews(path, discards)
+    ]
+    if not rows:
+        raise SourceError(path, "The file has no review with an npi and stars.")
+    db.session.execute(delete(Review).where(Review.insurer_id == insurer_id))
+    db.session.execute(insert(Review), rows)
+    db.session.commit()
+    return len(rows)
+
+
+def read_reviews(path: Path, discards: Counter[str]) -> Iterator[ReviewRecord]:
+    try:
+        is_day_first = detect_day_first({row.cells["date"] for row in read_csv_rows(path, COLUMNS)})
+    except ValueError as error:
+        raise SourceError(path, str(error)) from error
+    parse_review_date = cache(partial(parse_date, is_day_first=is_day_first))
+
+    for line_number, cells in read_csv_rows(path, COLUMNS):
+        if not (cells["npi"] and cells["stars"] and cells["date"]):
+            discards["review without an npi, stars or a date"] += 1
+            continue
+        try:
+            yield _parse_review(cells, parse_review_date)
+        except ValueError as error:
+            raise SourceError(path, f"Line {line_number}: {error}") from error
+
+
+def _parse_review(
+    cells: Mapping[str, str], parse_review_date: Callable[[str], date]
+) -> ReviewRecord:
+    if not NPI_PATTERN.fullmatch(cells["npi"]):
+        raise ValueError(f"npi {cells['npi']!r} is not ten digits. Format the column as text.")
+    stars = STARS_PATTERN.fullmatch(cells["stars"])
+    if stars is None:
+        raise ValueError(f"stars {cells['stars']!r} is not a whole number from 1 to 5.")
+    text = " ".join(cells["text"].replace("\x00", "").split())
+    return ReviewRecord(int(cells["npi"]), int(stars[1]), text, parse_review_date(cells["date"]))
