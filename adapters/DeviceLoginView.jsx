@@ -1,0 +1,36 @@
+import { useEffect } from 'react';
+import { Networking } from 'react-native';
+import { WebView } from 'react-native-webview';
+
+import { isRedirectUrl } from '@/lib/insurerLogin';
+
+/**
+ * Shows an insurer's login page. `onUrlChange` receives the URL of each page and finally that of
+ * the redirect, possibly more than once. `onProgress` receives a fraction from 0 to 1.
+ */
+export function DeviceLoginView({ url, redirectUrl, onUrlChange, onProgress, onError }) {
+	// On Android, `incognito` removes cookies only when the view opens.
+	useEffect(() => () => Networking.clearCookies(() => {}), []);
+
+	function handleRequest(request) {
+		const isRedirect = isRedirectUrl(request.url, redirectUrl);
+		if (isRedirect) {
+			onUrlChange(request.url);
+		}
+		return !isRedirect;
+	}
+
+	return (
+		<WebView
+			source={{ uri: url }}
+			incognito
+			onShouldStartLoadWithRequest={handleRequest}
+			// Android can skip the handler above for a redirect that follows a form POST.
+			onNavigationStateChange={(navigation) => onUrlChange(navigation.url)}
+			onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
+			onError={onError}
+			onContentProcessDidTerminate={onError}
+			onRenderProcessGone={onError}
+		/>
+	);
+}

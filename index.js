@@ -1,0 +1,4 @@
+import { deviceAdapters } from '@/adapters';
+import { registerApp } from '@/lib/registerApp';
+
+registerApp(deviceAdapters);
