@@ -1,0 +1,53 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { fetchBenefits, updateBenefits } from '@/api/benefits';
+import { buildPlanKey, invalidatePlanQueries, queryClient } from '@/api/queryClient';
+import { hasPlanYearEnded, isPastMaxAge } from '@/lib/benefitsAge';
+import { useBenefitsStore } from '@/stores/benefits';
+
+const BENEFITS_KEY = buildPlanKey('benefits');
+
+function storeBenefits(benefits) {
+	useBenefitsStore.getState().saveEntry('current', benefits);
+	return benefits;
+}
+
+/** Every estimate depends on the benefits, so new benefits invalidate them all. */
+function replaceBenefits(benefits) {
+	queryClient.setQueryData(BENEFITS_KEY, storeBenefits(benefits));
+	invalidatePlanQueries();
+}
+
+/**
+ * Returns the member's `benefits`: the server's or, until they arrive, the copy on the phone.
+ * They are null if there are neither. `isStale` means that they may be out of date.
+ */
+export function useBenefits() {
+	const storedBenefits = useBenefitsStore((state) => state.entries.current);
+	const { data, error, isFetching, refetch } = useQuery({
+		queryKey: BENEFITS_KEY,
+		queryFn: ({ signal }) => fetchBenefits({}, signal).then(storeBenefits),
+	});
+
+	const isConfirmed = data !== undefined && error === null;
+	const latestBenefits = data ?? storedBenefits;
+	const isUsable = isConfirmed || (latestBenefits && !hasPlanYearEnded(latestBenefits));
+	const benefits = isUsable ? latestBenefits : null;
+	const isStale =
+		benefits !== null && (error !== null || benefits.isStale || isPastMaxAge(benefits));
+
+	return { benefits, isStale, error, isFetching, refetch };
+}
+
+/** Returns a mutation that has the server read the member's claims again. */
+export function useRefreshBenefits() {
+	return useMutation({
+		mutationFn: () => fetchBenefits({ refresh: true }),
+		onSuccess: replaceBenefits,
+	});
+}
+
+/** Returns a mutation that saves the member's corrections, given a `BenefitsPatch`. */
+export function useUpdateBenefits() {
+	return useMutation({ mutationFn: updateBenefits, onSuccess: replaceBenefits });
+}
