@@ -1,0 +1,5 @@
+const { startTestStack } = require('../../dev/testStack');
+
+module.exports = async () => {
+	globalThis.stopTestStack = await startTestStack();
+};
