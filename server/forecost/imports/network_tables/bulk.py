@@ -1,0 +1,57 @@
+"""Moves many rows into and out of PostgreSQL in constant memory."""
+
+from collections.abc import Iterable, Iterator, Sequence
+from itertools import islice
+from typing import Any, cast
+
+import psycopg
+from psycopg.sql import SQL, Identifier
+from sqlalchemy import (
+    Column,
+    ColumnElement,
+    Connection,
+    Executable,
+    MetaData,
+    Select,
+    Table,
+    select,
+)
+from sqlalchemy.schema import CreateTable
+
+BATCH_SIZE = 10_000
+
+
+def create_temporary_table(connection: Connection, name: str, *columns: Column[Any]) -> Table:
+    table = Table(name, MetaData(), *columns, prefixes=["TEMPORARY"], postgresql_on_commit="DROP")
+    connection.execute(CreateTable(table))
+    return table
+
+
+def copy_rows(connection: Connection, table: Table, rows: Iterable[Sequence[object]]) -> int:
+    """Append `rows`, whose values are in the order of the table's columns, and count them."""
+    driver_connection = cast(psycopg.Connection, connection.connection.driver_connection)
+    statement = SQL("COPY {} FROM STDIN").format(Identifier(table.name))
+    row_iterator = iter(rows)
+    row_count = 0
+    # `rows` can read from the same connection, which is impossible while a COPY is in progress.
+    while batch := list(islice(row_iterator, BATCH_SIZE)):
+        with driver_connection.cursor() as cursor, cursor.copy(statement) as copy:
+            for row in batch:
+                copy.write_row(row)
+        row_count += len(batch)
+    return row_count
+
+
+def stream_rows(connection: Connection, query: Executable) -> Iterator[Any]:
+    """Iterate over the rows of `query` through a server-side cursor."""
+    return iter(connection.execute(query, execution_options={"yield_per": BATCH_SIZE}))
+
+
+def select_columns(target: Table, source: Table, **overrides: ColumnElement[Any]) -> Select[Any]:
+    """Select each column of `target`: from `overrides` if it is there, or else from `source`."""
+    columns = {**source.c, **overrides}
+    return select(*(columns[column.name].label(column.name) for column in target.c))
+
+
+def insert_rows(connection: Connection, table: Table, query: Select[Any]) -> None:
+    connection.execute(table.insert().from_select(table.c.keys(), query))

@@ -1,0 +1,58 @@
+"""Splits providers' names, and names that members type, into comparable tokens."""
+
+import re
+
+from forecost.text import normalize_text, tokenize_text
+
+_TITLES = frozenset({"doctor", "dr"})
+# fmt: off
+_CREDENTIALS = frozenset({
+    "aprn", "cnm", "dc", "dds", "dmd", "dnp", "do", "dpm", "dpt", "facc", "facp", "facs", "fnp",
+    "lcsw", "lpc", "md", "mph", "np", "od", "pa", "phd", "psyd", "pt", "rd", "rn",
+})
+# fmt: on
+# Typed as the second word, these are more likely a surname or the start of one.
+_AMBIGUOUS_CREDENTIALS = frozenset({"do", "od", "pa"})
+_OPTIONAL_WORDS = frozenset({"and", "at", "of", "the"})
+_ALTERNATIVE_SPELLINGS = {"saint": "st", "st": "saint", "mount": "mt", "mt": "mount"}
+_PARTICLE_PATTERN = re.compile(r"\b(al|da|de|del|der|di|el|la|le|mac|mc|o|van|von) ")
+_APOSTROPHE_PATTERN = re.compile(r"['’](?=\w\w)")
+_INITIALS_PERIOD_PATTERN = re.compile(r"\.(?=[A-Za-z]\b)")
+
+
+def join_initials(text: str) -> str:
+    """Make one word of an abbreviation with periods, such as "M.D." or "N.W."."""
+    return _INITIALS_PERIOD_PATTERN.sub("", text)
+
+
+def extract_name_tokens(name: str) -> list[str]:
+    """Return the tokens that find `name`. "O'Brien" and "O Brien" both give obrien and brien."""
+    before_comma, _, after_comma = _APOSTROPHE_PATTERN.sub(" ", join_initials(name)).partition(",")
+    text = normalize_text(before_comma)
+    tokens = [
+        *text.split(),
+        *_PARTICLE_PATTERN.sub(r"\1", text).split(),
+        *tokenize_text(name.partition(",")[0]),
+        *(token for token in tokenize_text(after_comma) if token not in _CREDENTIALS),
+    ]
+    alternatives = [_ALTERNATIVE_SPELLINGS.get(token, token) for token in tokens]
+    return list(dict.fromkeys(tokens + alternatives))
+
+
+def extract_search_words(term: str) -> list[str]:
+    """Return the words of `term` that a name must contain. "Dr. Lee, MD" gives only lee."""
+    before_comma, _, after_comma = join_initials(term).partition(",")
+    words = tokenize_text(before_comma)
+    if len(words) > 1 and words[0] in _TITLES:
+        del words[0]
+    while _ends_with_credential(words):
+        del words[-1]
+    words += [word for word in tokenize_text(after_comma) if word not in _CREDENTIALS]
+    # The last word can be incomplete: "maria and" is the start of "Maria Anderson".
+    return [word for word in words[:-1] if word not in _OPTIONAL_WORDS] + words[-1:]
+
+
+def _ends_with_credential(words: list[str]) -> bool:
+    if len(words) < 2 or words[-1] not in _CREDENTIALS:
+        return False
+    return len(words) > 2 or words[-1] not in _AMBIGUOUS_CREDENTIALS
