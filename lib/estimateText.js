@@ -1,6 +1,7 @@
 import { formatMoney } from '@/lib/format';
 
 export const ESTIMATE_UNAVAILABLE = 'Estimate unavailable';
+export const ESTIMATE_DISCLAIMER = 'An estimate, not a guarantee.';
 
 const MISSING_FIGURE_MESSAGES = {
 	rule: 'Add your copay and coinsurance for this kind of care to see your cost.',
@@ -49,4 +50,28 @@ export function getCostHeadline({ quote, estimate }) {
 		return { label, amount: formatMoney(estimate.yourCost) };
 	}
 	return quote ? { label: 'Average price', amount: formatMoney(quote.averagePrice) } : null;
+}
+
+/** Returns what to do when a provider has no price for `service`. */
+export function describeMissingPrice(service) {
+	return `Your insurer hasn’t published a price for this here. Ask the provider about billing code ${service.billingCode}.`;
+}
+
+/** Returns what qualifies the amount in the row of a QuotedService. */
+export function listCostCaveats({ service, quote, estimate }) {
+	if (!estimate) {
+		return [quote ? 'Average price, before your benefits' : ESTIMATE_UNAVAILABLE];
+	}
+	if (!estimate.isCovered) {
+		return ['Not covered'];
+	}
+	const alternatives = estimate.alternatives.map(describeAlternative);
+	return service.preventiveCondition ? ['When billed as preventive care'] : alternatives;
+}
+
+/** Returns the row of a QuotedService that is the diagnostic or screening version of another. */
+export function describeCounterpart({ service, estimate }) {
+	const version = service.preventiveCondition ? 'a routine screening' : 'diagnostic';
+	const cost = estimate ? formatMoney(estimate.yourCost) : ESTIMATE_UNAVAILABLE;
+	return { title: `If it’s ${version}: ${cost}`, subtitle: service.description };
 }

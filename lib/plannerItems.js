@@ -55,7 +55,13 @@ export function matchesItems(estimate, items) {
  * Returns the notes to show under a PlannerItemEstimate.
  * @returns {{ text: string, tone: 'success' | 'warning' }[]}
  */
-export function listItemNotes({ status, quantity, meetsDeductible, meetsOopMax, uncoveredVisitCount }) {
+export function listItemNotes({
+	status,
+	quantity,
+	meetsDeductible,
+	meetsOopMax,
+	uncoveredVisitCount,
+}) {
 	if (status !== 'estimated') {
 		return [{ text: EXCLUSION_NOTES[status], tone: 'warning' }];
 	}
@@ -69,4 +75,18 @@ export function listItemNotes({ status, quantity, meetsDeductible, meetsOopMax, 
 		meetsOopMax && { text: 'Reaches your out-of-pocket max', tone: 'success' },
 		uncoveredVisitCount > 0 && { text: uncoveredText, tone: 'warning' },
 	].filter(Boolean);
+}
+
+/** Returns one item of `items` for each of their providers. */
+export function listPlannedProviders(items) {
+	return [...new Map(items.map((item) => [item.providerId, item])).values()];
+}
+
+/** Returns a new PlannerItem for each bookmarked, priced service that `items` lacks. */
+export function listUnplannedItems(bookmarks, items) {
+	const plannedKeys = new Set(items.map(getItemKey));
+	return bookmarks
+		.filter(({ snapshot }) => snapshot?.cost?.quote)
+		.map(({ snapshot }) => buildPlannerItem(snapshot.provider, snapshot.cost.service))
+		.filter((item) => !plannedKeys.has(getItemKey(item)));
 }

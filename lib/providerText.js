@@ -14,3 +14,20 @@ export function describeProvider(provider) {
 export function getProviderIcon(type) {
 	return PROVIDER_TYPES[type].icon;
 }
+
+/**
+ * Returns the new-patient status, languages and specialties that the directory states.
+ * A single specialty is omitted, because describeProvider names it.
+ * @returns {{ text: string, icon: string, color?: string }[]}
+ */
+export function listProviderFacts({ acceptsNewPatients, languages, specialties }) {
+	const newPatientFact = acceptsNewPatients
+		? { text: 'Accepting new patients', icon: 'person-add-outline', color: 'success' }
+		: { text: 'Not accepting new patients', icon: 'person-remove-outline', color: 'warning' };
+
+	return [
+		acceptsNewPatients !== null && newPatientFact,
+		languages.length > 0 && { text: languages.join(', '), icon: 'language-outline' },
+		specialties.length > 1 && { text: specialties.join(', '), icon: 'medkit-outline' },
+	].filter(Boolean);
+}

@@ -1,14 +1,16 @@
 // Every share is assembled from the fields that this module names, so a field that is added to a
 // response can never reach one. Of the member's location it names only the city, and of the
 // benefits only the estimated cost.
+import { ESTIMATE_DISCLAIMER } from '@/lib/estimateText';
 import { formatMoney, formatPhone } from '@/lib/format';
 
 const MAX_SHARED_PROVIDER_COUNT = 5;
 const SIGNATURE = 'Shared from Forecost.';
-export const ESTIMATE_DISCLAIMER = 'An estimate, not a guarantee.';
 
 function listCosts(estimate) {
-	return estimate ? [estimate, ...estimate.alternatives].map((cost) => formatMoney(cost.yourCost)) : [];
+	return estimate
+		? [estimate, ...estimate.alternatives].map((cost) => formatMoney(cost.yourCost))
+		: [];
 }
 
 function describeCosts(costs) {
@@ -45,7 +47,14 @@ export function selectShareFields(provider, cost) {
 }
 
 /** Returns the text share of the result of selectShareFields. */
-export function buildProviderShare({ providerName, address, phone, serviceLabel, costs, condition }) {
+export function buildProviderShare({
+	providerName,
+	address,
+	phone,
+	serviceLabel,
+	costs,
+	condition,
+}) {
 	const heading = serviceLabel ? `${serviceLabel} at ${providerName}` : providerName;
 	const body = joinLines(heading, describeCosts(costs), condition, address, phone);
 	return buildMessage([body], costs.length > 0);

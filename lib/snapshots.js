@@ -1,11 +1,16 @@
-/** Returns the identity of the linked plan that a snapshot records. */
+/** Returns the plan of a link or of benefits, as a snapshot records it. */
 export function getPlanIdentity({ planId, planName, planYear }) {
 	return { planId, planName, planYear };
 }
 
-/** Returns whether `snapshot` was estimated under the plan and plan year of `link`. */
-export function isFromLinkedPlan(snapshot, link) {
-	return snapshot.plan.planId === link?.planId && snapshot.plan.planYear === link?.planYear;
+/** Returns whether a snapshot's `plan` is the plan and plan year of `link`. */
+export function isLinkedPlan(plan, link) {
+	return plan.planId === link?.planId && plan.planYear === link?.planYear;
+}
+
+/** Returns `content` with the current time as its `savedAt`. */
+export function stampSnapshot(content) {
+	return { ...content, savedAt: new Date().toISOString() };
 }
 
 function selectEstimateFields({ quote, estimate }) {
@@ -30,8 +35,9 @@ export function removeCostBenefits(cost) {
  * Returns what a search bookmark stores of a ProviderPage. Results shows no benefit figure, so
  * none is stored, which also keeps 200 snapshots within the 6 MB of AsyncStorage on Android.
  */
-export function buildSearchSnapshot({ items, summary }) {
+export function buildSearchSnapshot({ items, summary }, link) {
 	return {
+		plan: getPlanIdentity(link),
 		items: items.map((row) => ({ ...row, ...selectEstimateFields(row) })),
 		summary: { ...summary, isStale: true },
 	};
@@ -49,7 +55,8 @@ function removeBalances(estimate) {
 /** Returns what the Planner shows and stores of a PlannerResponse. */
 export function buildPlannerSnapshot({ afterReset, benefits, ...thisYear }) {
 	const { resetsOn, fetchedAt, isStale } = benefits;
-	return { thisYear, afterReset, resetsOn, asOf: fetchedAt, isStale };
+	const plan = getPlanIdentity(benefits);
+	return stampSnapshot({ plan, thisYear, afterReset, resetsOn, asOf: fetchedAt, isStale });
 }
 
 /** Returns a planner snapshot with its costs, but no balances. */

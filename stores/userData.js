@@ -1,9 +1,21 @@
 // What happens to the data on the phone at sign-in, sign-out, unlink and account deletion.
 import { getUserPrefix, removeValues } from '@/lib/storage';
 import { useBenefitsStore } from '@/stores/benefits';
+import { removeBookmarkBenefits, useBookmarksStore } from '@/stores/bookmarks';
 import { useLinkStore } from '@/stores/link';
+import { removePlannerBenefits, usePlannerSnapshotStore, usePlannerStore } from '@/stores/planner';
+import { useRecentSearchesStore } from '@/stores/recentSearches';
+import { useSearchAreaStore } from '@/stores/searchArea';
 
-const USER_STORES = [useLinkStore, useBenefitsStore];
+const USER_STORES = [
+	useLinkStore,
+	useBenefitsStore,
+	useBookmarksStore,
+	usePlannerStore,
+	usePlannerSnapshotStore,
+	useRecentSearchesStore,
+	useSearchAreaStore,
+];
 
 /** Runs at launch and sign-in. A store that cannot be read starts empty. */
 export async function loadUserData(userId) {
@@ -12,7 +24,11 @@ export async function loadUserData(userId) {
 
 /** Runs at sign-out and unlink, and when the plan changes. */
 export async function removeBenefitFigures() {
-	await Promise.allSettled([useBenefitsStore.getState().removeEntry('current')]);
+	await Promise.allSettled([
+		useBenefitsStore.getState().removeEntry('current'),
+		removeBookmarkBenefits(),
+		removePlannerBenefits(),
+	]);
 }
 
 /** Runs at sign-out. Stored entries stay for the user's next sign-in. */

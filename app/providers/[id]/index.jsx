@@ -1,0 +1,30 @@
+import { ProviderDetails } from '@/components/detail/ProviderDetails';
+import { ProviderErrorState } from '@/components/detail/ProviderErrorState';
+import { ProviderSkeleton } from '@/components/detail/ProviderSkeleton';
+import { Screen } from '@/components/ui/screen';
+import { useProviderListing } from '@/hooks/useProviderListing';
+import { useProviderParams } from '@/hooks/useProviderParams';
+import { refetchProvider } from '@/hooks/useProviderQueries';
+
+export default function ProviderScreen() {
+	const params = useProviderParams();
+	const state = useProviderListing(params);
+	const { query, listing } = state;
+
+	if (listing) {
+		return (
+			<Screen onRefresh={() => refetchProvider(params.providerId)}>
+				<ProviderDetails {...state} />
+			</Screen>
+		);
+	}
+	return (
+		<Screen>
+			{query.isError ? (
+				<ProviderErrorState query={query} subject="this provider" />
+			) : (
+				<ProviderSkeleton />
+			)}
+		</Screen>
+	);
+}

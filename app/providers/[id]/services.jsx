@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+
+import { ServiceList } from '@/components/detail/ServiceList';
+import { OfflineBanner } from '@/components/status/OfflineBanner';
+import { Screen } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
+import { StackHeader } from '@/components/ui/stack-header';
+import { StaleBadge } from '@/components/ui/stale-badge';
+import { useBenefits } from '@/hooks/useBenefits';
+import { useProviderParams } from '@/hooks/useProviderParams';
+import { useProviderQuote, useProviderServices } from '@/hooks/useProviderQueries';
+
+const DEBOUNCE_MS = 300;
+const MAX_TERM_LENGTH = 80;
+
+export default function ProviderServicesScreen() {
+	const { providerId } = useProviderParams();
+	const [text, setText] = useState('');
+	const [debouncedText] = useDebounce(text.trim(), DEBOUNCE_MS);
+	const provider = useProviderQuote(providerId).data?.provider;
+	const query = useProviderServices(providerId, debouncedText);
+	const { isStale } = useBenefits();
+
+	return (
+		<Screen isScrollable={false}>
+			<StackHeader title="Your estimated cost here" subtitle={provider?.name} />
+			<View className="gap-3 px-4 pb-3 pt-1">
+				<OfflineBanner />
+				<SearchField
+					label="Service or billing code"
+					value={text}
+					onChangeText={setText}
+					maxLength={MAX_TERM_LENGTH}
+				/>
+				{isStale && <StaleBadge />}
+			</View>
+			<ServiceList query={query} onClearSearch={() => setText('')} />
+		</Screen>
+	);
+}

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+
+import { DeletableRow } from '@/components/bookmarks/DeletableRow';
+import { reportFailedSave } from '@/components/status/reportFailedSave';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
+import { describeBookmark } from '@/lib/bookmarkText';
+import { getProviderHref } from '@/lib/providerRoutes';
+import { getResultsHref } from '@/lib/searchRoutes';
+import { isLinkedPlan } from '@/lib/snapshots';
+import { removeBookmark } from '@/stores/bookmarks';
+import { useLink } from '@/stores/link';
+
+function getBookmarkHref({ target, providerId, serviceCode, search }) {
+	return target === 'provider'
+		? getProviderHref(providerId, { service: serviceCode })
+		: getResultsHref(search);
+}
+
+export const BookmarkRow = memo(function BookmarkRow({ bookmark }) {
+	const link = useLink();
+	const { icon, subtitle, amount } = describeBookmark(bookmark);
+	const isFromOtherPlan = bookmark.snapshot && !isLinkedPlan(bookmark.snapshot.plan, link);
+
+	return (
+		<DeletableRow
+			title={bookmark.title}
+			subtitle={subtitle}
+			amount={amount}
+			leading={<IconTile icon={icon} />}
+			hasChevron={!amount}
+			onPress={() => router.push(getBookmarkHref(bookmark))}
+			onDelete={() => removeBookmark(bookmark.id).catch(reportFailedSave)}
+		>
+			{isFromOtherPlan && <Text className="text-sm text-warning">From another plan</Text>}
+		</DeletableRow>
+	);
+});

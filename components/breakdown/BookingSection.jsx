@@ -1,0 +1,42 @@
+import { useState } from 'react';
+
+import { CallSheet } from '@/components/breakdown/CallSheet';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { SectionHeading } from '@/components/ui/section-heading';
+
+export function BookingSection({ response }) {
+	const [isSheetOpen, setIsSheetOpen] = useState(false);
+	const { service, quote } = response;
+
+	return (
+		<>
+			<SectionHeading title="Before you book" />
+			<ListGroup>
+				{quote.needsReferral && (
+					<ListRow
+						title="You may need a referral"
+						subtitle="Your plan asks your primary care doctor to send you first."
+						leading={<IconTile icon="arrow-redo-outline" />}
+					/>
+				)}
+				{service.needsPriorAuthorization && (
+					<ListRow
+						title="Prior authorization is usual"
+						subtitle="Most plans must approve this first. Your doctor’s office asks for it."
+						leading={<IconTile icon="document-text-outline" />}
+					/>
+				)}
+				<ListRow
+					title="What to ask when you call"
+					subtitle={`Billing code ${service.billingCode}`}
+					leading={<IconTile icon="chatbubble-ellipses-outline" />}
+					hasChevron
+					onPress={() => setIsSheetOpen(true)}
+				/>
+			</ListGroup>
+			<CallSheet response={response} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+		</>
+	);
+}

@@ -1,0 +1,44 @@
+import { SnapshotBanner } from '@/components/bookmarks/SnapshotBanner';
+import { BookingSection } from '@/components/breakdown/BookingSection';
+import { CheaperOption } from '@/components/breakdown/CheaperOption';
+import { CostLines } from '@/components/breakdown/CostLines';
+import { OtherCosts } from '@/components/breakdown/OtherCosts';
+import { PriceParts } from '@/components/breakdown/PriceParts';
+import { SourcesSection } from '@/components/breakdown/SourcesSection';
+import { LeadingAmount } from '@/components/estimates/LeadingAmount';
+import { MissingFigureBanner } from '@/components/estimates/MissingFigureBanner';
+import { StaleBadge } from '@/components/ui/stale-badge';
+import { useIsLive } from '@/hooks/useIsLive';
+import { getPlanIdentity } from '@/lib/snapshots';
+
+/** The content of Cost Breakdown. The data of `query` is a QuoteResponse that has a price. */
+export function Breakdown({ query }) {
+	const isLive = useIsLive(query);
+	const response = query.data;
+	const { service, quote, estimate, benefits } = response;
+
+	return (
+		<>
+			{!isLive && (
+				<SnapshotBanner snapshot={{ plan: getPlanIdentity(benefits) }} onRetry={query.refetch} />
+			)}
+			{(benefits.isStale || !isLive) && <StaleBadge />}
+			{estimate ? (
+				<CostLines service={service} quote={quote} estimate={estimate} />
+			) : (
+				<>
+					<LeadingAmount label="Average price" amount={quote.averagePrice} />
+					<MissingFigureBanner
+						missingFigure={quote.missingFigure}
+						benefitCategory={quote.benefitCategory}
+					/>
+				</>
+			)}
+			<CheaperOption />
+			<OtherCosts response={response} />
+			<PriceParts service={service} quote={quote} />
+			<BookingSection response={response} />
+			<SourcesSection quote={quote} benefits={benefits} />
+		</>
+	);
+}

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+
+import { SnapshotBanner } from '@/components/bookmarks/SnapshotBanner';
+import { CostCard } from '@/components/detail/CostCard';
+import { ProviderActions } from '@/components/detail/ProviderActions';
+import { ProviderFacts } from '@/components/detail/ProviderFacts';
+import { ProviderHeading } from '@/components/detail/ProviderHeading';
+import { ProviderLocation } from '@/components/detail/ProviderLocation';
+import { ReviewsSection } from '@/components/detail/ReviewsSection';
+import { ServicesSection } from '@/components/detail/ServicesSection';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { useProviderParams } from '@/hooks/useProviderParams';
+import { formatDate } from '@/lib/format';
+import { getBreakdownHref } from '@/lib/providerRoutes';
+import { useLink } from '@/stores/link';
+
+/** The content of Provider Detail. Its props are the result of useProviderListing. */
+export function ProviderDetails({
+	query,
+	listing,
+	isLive,
+	hasLeftNetwork,
+	isBookmarked,
+	toggleBookmark,
+}) {
+	const { serviceCode, distanceMiles, area } = useProviderParams();
+	const { provider } = listing;
+	// An in-network estimate would mislead about a provider who has left.
+	const cost = hasLeftNetwork ? null : listing.cost;
+	const openBreakdown = () =>
+		router.push(getBreakdownHref(provider.id, { service: serviceCode, ...area }));
+
+	return (
+		<>
+			{hasLeftNetwork && <LeftNetworkBanner />}
+			{!isLive && !hasLeftNetwork && <SnapshotBanner snapshot={listing} onRetry={query.refetch} />}
+			<ProviderHeading provider={provider} isInNetwork={!hasLeftNetwork} />
+			<ProviderActions
+				provider={provider}
+				cost={cost}
+				isBookmarked={isBookmarked}
+				onToggleBookmark={toggleBookmark}
+			/>
+			{cost && (
+				<CostCard
+					cost={cost}
+					priceLevel={listing.priceLevel}
+					isLive={isLive}
+					onOpenBreakdown={openBreakdown}
+				/>
+			)}
+			{cost && <ProviderLocation provider={provider} distanceMiles={distanceMiles} />}
+			<ProviderFacts provider={provider} />
+			{isLive && <ServicesSection />}
+			{!cost && <ProviderLocation provider={provider} distanceMiles={distanceMiles} />}
+			{isLive && <ReviewsSection providerId={provider.id} />}
+			{isLive && provider.updatedOn ? <ListingDate date={provider.updatedOn} /> : null}
+		</>
+	);
+}
+
+function LeftNetworkBanner() {
+	return (
+		<Banner
+			icon="alert-circle"
+			title="Your plan doesn’t list this provider now."
+			message="Care here could cost much more."
+			action={<Button label="Search" size="small" onPress={() => router.push('/search')} />}
+		/>
+	);
+}
+
+function ListingDate({ date }) {
+	const link = useLink();
+
+	return (
+		<Text variant="note">
+			Listing updated by {link?.insurerName} on {formatDate(date)}.
+		</Text>
+	);
+}

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+
+import { DeletableRow } from '@/components/bookmarks/DeletableRow';
+import { reportFailedSave } from '@/components/status/reportFailedSave';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
+import { TONES } from '@/components/ui/tones';
+import { formatMoney } from '@/lib/format';
+import { listItemNotes } from '@/lib/plannerItems';
+import { getBreakdownHref } from '@/lib/providerRoutes';
+import { removePlannerItem } from '@/stores/planner';
+
+/** A planner item, with its PlannerItemEstimate when there is one. */
+export function PlannerRow({ item, index, itemEstimate }) {
+	const { providerId, providerName, serviceCode, serviceLabel, quantity } = item;
+	const amount = itemEstimate?.yourCost && formatMoney(itemEstimate.yourCost);
+	const notes = itemEstimate ? listItemNotes(itemEstimate) : [];
+
+	return (
+		<DeletableRow
+			title={quantity > 1 ? `${serviceLabel} × ${quantity}` : serviceLabel}
+			subtitle={providerName}
+			amount={amount}
+			leading={<IconTile label={index + 1} />}
+			hasChevron={!amount}
+			onPress={() => router.push(getBreakdownHref(providerId, { service: serviceCode }))}
+			onDelete={() => removePlannerItem(item).catch(reportFailedSave)}
+		>
+			{notes.map(({ text, tone }) => (
+				<Text key={text} variant="note" className={TONES[tone].text}>
+					{text}
+				</Text>
+			))}
+		</DeletableRow>
+	);
+}

@@ -1,0 +1,57 @@
+import { useMemo } from 'react';
+
+import { useBookmark } from '@/hooks/useBookmark';
+import { useIsLive } from '@/hooks/useIsLive';
+import { useRowListing } from '@/hooks/useOpenProvider';
+import { hasLeftNetwork, usePriceComparison, useProviderQuote } from '@/hooks/useProviderQueries';
+import { buildProviderTarget } from '@/lib/bookmarkTargets';
+import { buildCostFromQuote } from '@/lib/providerCost';
+import { getPlanIdentity } from '@/lib/snapshots';
+import { useLink } from '@/stores/link';
+
+/**
+ * What Provider Detail shows and a provider bookmark stores.
+ * @typedef {object} Listing
+ * @property {object} plan
+ * @property {object} provider
+ * @property {import('@/lib/providerCost').ProviderCost | null} cost
+ * @property {string | null} priceLevel
+ */
+
+function buildListing(response, priceLevel, link) {
+	const cost = response.service ? buildCostFromQuote(response) : null;
+	return { plan: getPlanIdentity(link), provider: response.provider, cost, priceLevel };
+}
+
+/**
+ * Returns the best available Listing, or null. While live, that is the server's, or the search
+ * row's until it arrives. Otherwise the bookmark's snapshot comes first.
+ */
+export function useProviderListing({ providerId, serviceCode, area }) {
+	const link = useLink();
+	const query = useProviderQuote(providerId, serviceCode);
+	const comparison = usePriceComparison(providerId, serviceCode, area);
+	const rowListing = useRowListing(providerId, serviceCode);
+	const isLive = useIsLive(query);
+
+	const priceLevel = rowListing?.priceLevel ?? comparison.data?.priceLevel ?? null;
+	const freshListing = useMemo(
+		() => (query.data && link?.planId ? buildListing(query.data, priceLevel, link) : null),
+		[query.data, priceLevel, link],
+	);
+	const bookmark = useBookmark(
+		buildProviderTarget(providerId, serviceCode),
+		isLive && freshListing,
+	);
+	const snapshot = isLive ? null : bookmark.snapshot;
+	const listing = snapshot ?? freshListing ?? rowListing ?? null;
+
+	return {
+		query,
+		listing,
+		isLive,
+		hasLeftNetwork: hasLeftNetwork(query),
+		isBookmarked: bookmark.isBookmarked,
+		toggleBookmark: () => bookmark.toggle(listing.provider.name, listing),
+	};
+}

@@ -1,0 +1,15 @@
+// The fields that stored bookmarks and the stored planner estimate have in common.
+import { z } from 'zod';
+
+export const timestamp = z.iso.datetime({ offset: true });
+
+export const snapshotFields = {
+	savedAt: timestamp,
+	plan: z.object({ planId: z.string(), planName: z.string(), planYear: z.number() }),
+};
+
+export const costFields = {
+	yourCost: z.string(),
+	planPays: z.string(),
+	alternatives: z.array(z.looseObject({ yourCost: z.string() })),
+};

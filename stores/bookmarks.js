@@ -1,0 +1,59 @@
+import { removeCostBenefits, stampSnapshot } from '@/lib/snapshots';
+import { storedBookmarkSchema } from '@/schemas/storedBookmark';
+import { createUserStore } from '@/stores/createUserStore';
+
+export const MAX_BOOKMARK_COUNT = 200;
+
+/** Holds each bookmark, with its snapshot, under the ID of its target. */
+export const useBookmarksStore = createUserStore({
+	name: 'bookmarks',
+	version: 1,
+	schema: storedBookmarkSchema,
+});
+
+const selectCount = (state) => Object.keys(state.entries).length;
+
+/** Returns the number of bookmarks. */
+export function useBookmarkCount() {
+	return useBookmarksStore(selectCount);
+}
+
+/**
+ * Bookmarks `target`, with a snapshot of `content` if there is any.
+ * @returns {Promise<boolean>} False if MAX_BOOKMARK_COUNT refused it.
+ */
+export async function addBookmark(target, title, content) {
+	const state = useBookmarksStore.getState();
+	if (selectCount(state) >= MAX_BOOKMARK_COUNT) {
+		return false;
+	}
+	const snapshot = content ? stampSnapshot(content) : null;
+	const createdAt = new Date().toISOString();
+	await state.saveEntry(target.id, { ...target, title, createdAt, snapshot });
+	return true;
+}
+
+/** Removes the bookmark `id` and its snapshot. */
+export function removeBookmark(id) {
+	return useBookmarksStore.getState().removeEntry(id);
+}
+
+/** Replaces the snapshot of the bookmark `id`, if it exists. A failed write keeps the old one. */
+export async function refreshSnapshot(id, content) {
+	const { entries, saveEntry } = useBookmarksStore.getState();
+	if (entries[id]) {
+		await saveEntry(id, { ...entries[id], snapshot: stampSnapshot(content) }).catch(() => {});
+	}
+}
+
+/** Removes the benefit figures from every snapshot, and keeps its estimate. */
+export function removeBookmarkBenefits() {
+	const { entries, saveEntry } = useBookmarksStore.getState();
+	const writes = Object.values(entries)
+		.filter(({ snapshot }) => snapshot?.cost)
+		.map(({ snapshot, ...bookmark }) => {
+			const cost = removeCostBenefits(snapshot.cost);
+			return saveEntry(bookmark.id, { ...bookmark, snapshot: { ...snapshot, cost } });
+		});
+	return Promise.all(writes);
+}
