@@ -66,6 +66,11 @@ class Specialty:
     # The benefit category of an office visit to this specialty.
     visit_category: BenefitCategory
 
+    @property
+    def taxonomy_code(self) -> str:
+        """The code that stands for the whole specialty: its first prefix, padded with zeros."""
+        return self.taxonomy_prefixes[0].ljust(9, "0") + "X"
+
 
 @dataclass(frozen=True)
 class ServiceGroup:

@@ -45,9 +45,7 @@ def find_taxonomy_code(free_text: str) -> str | None:
         return code_match[0]
     subspecialty_text = _PARENT_SPECIALTY_PATTERN.sub("", free_text)
     specialty = resolve_specialty(free_text) or resolve_specialty(subspecialty_text)
-    if specialty is None:
-        return None
-    return specialty.taxonomy_prefixes[0].ljust(9, "0") + "X"
+    return specialty.taxonomy_code if specialty else None
 
 
 def _match_longest_prefix(taxonomy_code: str) -> list[Specialty]:
