@@ -1,0 +1,105 @@
+"""Reads an entry's fields from the elements of Plan-Net resources."""
+
+from collections.abc import Collection, Iterable
+from datetime import UTC, date, datetime
+from functools import lru_cache
+
+from dateutil import parser as date_parser
+
+from forecost.catalog.taxonomy import find_taxonomy_code
+from forecost.imports.directories.entries import DiscardedRecordError
+from forecost.imports.directories.fields import deduplicate_values, parse_phone, parse_specialties
+from forecost.imports.directories.plan_net.datatypes import CodeableConcept, Extension, Period
+from forecost.imports.directories.plan_net.resources import HealthcareService, Resource
+
+_TAXONOMY_CODE_BY_SERVICE_CATEGORY = {
+    "group": "193200000X",
+    "hosp": "282N00000X",
+    "lab": "291U00000X",
+    "outpat": "261Q00000X",
+    "pharm": "333600000X",
+    "urg": "261QU0200X",
+}
+_IS_ACCEPTING_BY_CODE = {"newpt": True, "nopt": False, "existptonly": False, "existptfam": False}
+# A FHIR date can omit its month and day. The period then includes all of that year or month.
+_START_DEFAULT = datetime(2000, 1, 1, tzinfo=UTC)
+_END_DEFAULT = datetime(2000, 12, 31, tzinfo=UTC)
+
+
+def parse_period(period: Period) -> tuple[date | None, date | None]:
+    return _parse_bound(period.start, _START_DEFAULT), _parse_bound(period.end, _END_DEFAULT)
+
+
+@lru_cache(maxsize=65_536)
+def get_taxonomy_codes(specialties: tuple[CodeableConcept, ...]) -> tuple[str, ...]:
+    """Return each specialty's NUCC codes, or else the codes that its labels name."""
+    return deduplicate_values(
+        code
+        for specialty in specialties
+        for code in list_nucc_codes(specialty) or parse_specialties(tuple(specialty.labels))
+    )
+
+
+def list_nucc_codes(concept: CodeableConcept) -> list[str]:
+    return [code for code in concept.codes if find_taxonomy_code(code) == code]
+
+
+def get_service_taxonomy_codes(services: Collection[HealthcareService]) -> tuple[str, ...]:
+    """Return the facility types that the categories of `services` imply, then their specialties."""
+    categories = (category for service in services for category in service.category)
+    category_codes = [code for category in categories for code in category.codes]
+    specialty_codes = [
+        code for service in services for code in get_taxonomy_codes(service.specialty)
+    ]
+    return deduplicate_values(
+        [*map(_TAXONOMY_CODE_BY_SERVICE_CATEGORY.get, category_codes), *specialty_codes]
+    )
+
+
+def find_phone(resources: Iterable[Resource]) -> str | None:
+    """Return the first valid work phone number of `resources`."""
+    for resource in resources:
+        for contact in resource.telecom:
+            is_work_phone = contact.system == "phone" and contact.use not in ("home", "old")
+            if is_work_phone and (phone := parse_phone(str(contact.value))):
+                return phone
+    return None
+
+
+def find_new_patient_status(
+    resources: Iterable[Resource], network_ids: frozenset[str]
+) -> bool | None:
+    """Return the first status that `resources` state for one of `network_ids` or for any."""
+    for resource in resources:
+        if (status := _read_new_patient_status(resource.extension, network_ids)) is not None:
+            return status
+    return None
+
+
+@lru_cache(maxsize=16_384)
+def _read_new_patient_status(
+    extensions: tuple[Extension, ...], network_ids: frozenset[str]
+) -> bool | None:
+    general_status = None
+    for extension in extensions:
+        parts = {part.url: part for part in extension.extension}
+        codes = parts.get("acceptingPatients", Extension()).value_codeable_concept.codes
+        if not (codes and extension.url.endswith("newpatients")):
+            continue
+        if "fromNetwork" not in parts:
+            general_status = _IS_ACCEPTING_BY_CODE.get(codes[0])
+        elif parts["fromNetwork"].value_reference.id in network_ids:
+            return _IS_ACCEPTING_BY_CODE.get(codes[0])
+    return general_status
+
+
+def _parse_bound(text: str, default: datetime) -> date | None:
+    return _parse_partial_date(text.partition("T")[0], default) if text else None
+
+
+@lru_cache(maxsize=65_536)
+def _parse_partial_date(text: str, default: datetime) -> date:
+    try:
+        return date_parser.parse(text, default=default).date()
+    except (ValueError, OverflowError) as error:
+        raise DiscardedRecordError("provider with an invalid period") from error

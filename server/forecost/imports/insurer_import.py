@@ -1,0 +1,80 @@
+"""Imports what an insurer's networks share: its record, its plans and its reviews."""
+
+from contextlib import ExitStack
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+
+from forecost.extensions import db
+from forecost.imports.configuration.schema import InsurerConfig
+from forecost.imports.fingerprints import calculate_fingerprint
+from forecost.imports.plans.loading import replace_plans
+from forecost.imports.reviews import replace_reviews
+from forecost.imports.runs import ImportResult, ImportRun
+from forecost.imports.sources import open_source
+from forecost.plans.models import Insurer, Network
+from forecost.providers.models import Review
+
+PLANS_DATASET = "plans"
+REVIEWS_DATASET = "reviews"
+
+
+def save_insurer(insurer: InsurerConfig) -> None:
+    """Create or update the rows of `insurer` and of its networks."""
+    values = {
+        "name": insurer.name,
+        "fhir_base_url": insurer.fhir_base_url.rstrip("/"),
+        "client_id": insurer.client_id,
+        "client_secret_variable": insurer.client_secret_variable,
+        "scopes": " ".join(insurer.scopes),
+    }
+    db.session.execute(
+        insert(Insurer)
+        .values(id=insurer.id, **values)
+        .on_conflict_do_update(index_elements=[Insurer.id], set_=values)
+    )
+    networks = [{"insurer_id": insurer.id, "key": network.id} for network in insurer.networks]
+    db.session.execute(insert(Network).values(networks).on_conflict_do_nothing())
+    db.session.commit()
+
+
+def get_network(insurer_id: str, key: str) -> Network:
+    return db.session.scalars(select(Network).filter_by(insurer_id=insurer_id, key=key)).one()
+
+
+def import_plans(run: ImportRun) -> ImportResult | None:
+    insurer = run.insurer
+    network_id_by_prefix = {
+        prefix: get_network(insurer.id, network.id).id
+        for network in insurer.networks
+        for prefix in network.plan_ids
+    }
+    fingerprint = calculate_fingerprint(run.downloader, insurer.plan_files, network_id_by_prefix)
+    if run.is_unchanged(fingerprint):
+        return None
+
+    run.start_step("reading", insurer.plan_files)
+    with ExitStack() as stack:
+        attribute_paths, benefit_paths = (
+            [stack.enter_context(open_source(source, run.downloader)) for source in sources]
+            for sources in (insurer.plan_attributes_files, insurer.plan_benefits_files)
+        )
+        plan_count = replace_plans(
+            insurer.id, attribute_paths, benefit_paths, network_id_by_prefix, run.discards
+        )
+    return ImportResult(fingerprint, {"plans": plan_count})
+
+
+def import_reviews(run: ImportRun) -> ImportResult | None:
+    insurer = run.insurer
+    fingerprint = calculate_fingerprint(run.downloader, insurer.review_files)
+    if run.is_unchanged(fingerprint):
+        return None
+    if insurer.reviews_file is None:
+        db.session.execute(delete(Review).filter_by(insurer_id=insurer.id))
+        return ImportResult(fingerprint, {"reviews": 0})
+
+    run.start_step("reading", insurer.review_files)
+    with open_source(insurer.reviews_file, run.downloader) as path:
+        review_count = replace_reviews(insurer.id, path, run.discards)
+    return ImportResult(fingerprint, {"reviews": review_count})

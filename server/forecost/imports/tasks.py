@@ -1,0 +1,44 @@
+"""The scheduled sync: one task for each insurer, then one for each of its networks."""
+
+import logging
+
+from celery import shared_task
+
+from forecost.imports.configuration.loading import load_insurers
+from forecost.imports.reports import format_report
+from forecost.imports.runs import ImportReport, Outcome
+from forecost.imports.sync import sync_network, sync_shared_datasets
+from forecost.settings import get_settings
+
+# An import can take hours, so it has workers apart from those that send mail.
+IMPORT_QUEUE = "imports"
+
+logger = logging.getLogger(__name__)
+
+
+@shared_task(queue=IMPORT_QUEUE)
+def enqueue_insurer_syncs() -> None:
+    for insurer in load_insurers(get_settings().insurers_file):
+        run_insurer_sync.delay(insurer.id)
+
+
+@shared_task(queue=IMPORT_QUEUE)
+def run_insurer_sync(insurer_id: str) -> None:
+    [insurer] = load_insurers(get_settings().insurers_file, insurer_id)
+    for report in sync_shared_datasets(insurer):
+        _log_report(report)
+    for network in insurer.networks:
+        run_network_sync.delay(insurer.id, network.id)
+
+
+@shared_task(queue=IMPORT_QUEUE)
+def run_network_sync(insurer_id: str, network_id: str) -> None:
+    [insurer] = load_insurers(get_settings().insurers_file, insurer_id)
+    for network in insurer.networks:
+        if network.id == network_id:
+            _log_report(sync_network(insurer, network))
+
+
+def _log_report(report: ImportReport) -> None:
+    level = logging.ERROR if report.outcome is Outcome.FAILED else logging.INFO
+    logger.log(level, "%s", format_report(report))
