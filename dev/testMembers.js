@@ -3,7 +3,8 @@ const axios = require('axios');
 
 /** Signs in as `subject`, and returns an axios client that is authenticated as that user. */
 async function createMemberClient(subject) {
-	const { E2E_API_URL: apiUrl, E2E_FAKES_URL: fakesUrl } = process.env;
+	const apiUrl = process.env.E2E_API_URL;
+	const fakesUrl = process.env.E2E_FAKES_URL;
 	const { data: credentials } = await axios.post(`${fakesUrl}/google/tokens`, { subject });
 	const { data: session } = await axios.post(`${apiUrl}/auth/google`, credentials);
 	const headers = { Authorization: `Bearer ${session.sessionToken}` };

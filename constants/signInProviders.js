@@ -1,0 +1,1 @@
+export const SIGN_IN_PROVIDER_NAMES = { google: 'Google', facebook: 'Facebook' };
