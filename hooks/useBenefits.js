@@ -1,9 +1,10 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { matchQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 import { fetchBenefits, updateBenefits } from '@/api/benefits';
-import { buildPlanKey, invalidatePlanQueries, queryClient } from '@/api/queryClient';
+import { buildPlanKey, queryClient } from '@/api/queryClient';
 import { hasPlanYearEnded, isPastMaxAge } from '@/lib/benefitsAge';
 import { useBenefitsStore } from '@/stores/benefits';
+import { getLink } from '@/stores/link';
 
 const BENEFITS_KEY = buildPlanKey('benefits');
 
@@ -12,10 +13,18 @@ function storeBenefits(benefits) {
 	return benefits;
 }
 
-/** Every estimate depends on the benefits, so new benefits invalidate them all. */
-function replaceBenefits(benefits) {
+/** Every estimate depends on the benefits, so new benefits invalidate the other plan queries. */
+async function replaceBenefits(benefits) {
+	const link = getLink();
+	if (benefits.linkId !== link?.id || benefits.planId !== link.planId) {
+		return;
+	}
+	await queryClient.cancelQueries({ queryKey: BENEFITS_KEY });
 	queryClient.setQueryData(BENEFITS_KEY, storeBenefits(benefits));
-	invalidatePlanQueries();
+	queryClient.invalidateQueries({
+		queryKey: buildPlanKey(),
+		predicate: (query) => !matchQuery({ queryKey: BENEFITS_KEY }, query),
+	});
 }
 
 /**

@@ -1,4 +1,4 @@
-import { formatShortDate, formatShortMoney } from '@/lib/format';
+import { formatShortDate, formatShortMoney, joinDetails } from '@/lib/format';
 
 const SOURCE_LABELS = {
 	plan: 'From your plan’s public filing',
@@ -7,7 +7,7 @@ const SOURCE_LABELS = {
 };
 
 /** Returns the labels of an accumulator's meter. An unknown figure is never shown as zero. */
-export function describeProgress({ total, met, remaining }) {
+export function describeProgress({ total, met, remaining, metSource, metEnteredOn }) {
 	if (total === null) {
 		return { valueLabel: 'Not known', caption: 'Your plan doesn’t list this amount' };
 	}
@@ -20,7 +20,10 @@ export function describeProgress({ total, met, remaining }) {
 	}
 	return {
 		valueLabel: Number(remaining) === 0 ? 'Met' : `${formatShortMoney(remaining)} left`,
-		caption: `${formatShortMoney(met)} of ${formatShortMoney(total)} met`,
+		caption: joinDetails(
+			`${formatShortMoney(met)} of ${formatShortMoney(total)} met`,
+			metSource && describeSource(metSource, metEnteredOn),
+		),
 	};
 }
 

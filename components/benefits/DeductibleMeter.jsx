@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
-import { AccumulatorMeter } from '@/components/benefits/AccumulatorMeter';
+import { AccumulatorMeter, MeterSkeleton } from '@/components/benefits/AccumulatorMeter';
 import { Card } from '@/components/ui/card';
-import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
+import { SkeletonGroup } from '@/components/ui/skeleton';
 import { StaleBadge } from '@/components/ui/stale-badge';
 import { useBenefits } from '@/hooks/useBenefits';
 
@@ -30,10 +30,8 @@ export function DeductibleMeter() {
 function DeductibleSkeleton() {
 	return (
 		<SkeletonGroup label="Loading your deductible">
-			<Card className="h-[86px] justify-between py-4">
-				<Skeleton className="w-1/3" />
-				<Skeleton className="h-2" />
-				<Skeleton className="h-2.5 w-2/5" />
+			<Card>
+				<MeterSkeleton />
 			</Card>
 		</SkeletonGroup>
 	);
