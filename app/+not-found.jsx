@@ -2,20 +2,20 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { useResetStack } from '@/hooks/useResetStack';
-import { useLink } from '@/stores/link';
+import { useHasPlan } from '@/stores/link';
 import { useSessionStore } from '@/stores/session';
 
-function getStartScreen(user, link) {
+function getStartScreen(user, hasPlan) {
 	if (!user) {
 		return '(auth)/welcome';
 	}
-	return link?.planId ? '(tabs)' : 'link/index';
+	return hasPlan ? '(tabs)' : 'link/index';
 }
 
 export default function NotFoundScreen() {
 	const resetStack = useResetStack();
 	const user = useSessionStore((state) => state.user);
-	const link = useLink();
+	const hasPlan = useHasPlan();
 
 	return (
 		<Screen>
@@ -24,7 +24,7 @@ export default function NotFoundScreen() {
 				title="We can’t find that page"
 				message="The link may be mistyped or out of date."
 			>
-				<Button label="Go to start" onPress={() => resetStack(getStartScreen(user, link))} />
+				<Button label="Go to start" onPress={() => resetStack(getStartScreen(user, hasPlan))} />
 			</EmptyState>
 		</Screen>
 	);

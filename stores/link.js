@@ -20,3 +20,8 @@ export function getLink() {
 export function useLink() {
 	return useLinkStore(selectLink);
 }
+
+/** Returns whether the member has a link, expired or not, whose plan is known. */
+export function useHasPlan() {
+	return useLinkStore((state) => Boolean(selectLink(state)?.planId));
+}

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { useStackOptions } from '@/components/ui/stack-header';
-import { useLink } from '@/stores/link';
+import { useHasPlan } from '@/stores/link';
 import { useSessionStore } from '@/stores/session';
 
 const NO_HEADER = { headerShown: false };
@@ -10,7 +10,7 @@ const NO_HEADER = { headerShown: false };
 export function RootStack() {
 	const screenOptions = useStackOptions();
 	const isSignedIn = useSessionStore((state) => state.user !== null);
-	const hasPlan = Boolean(useLink()?.planId);
+	const hasPlan = useHasPlan();
 
 	return (
 		<Stack screenOptions={screenOptions}>
