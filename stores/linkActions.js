@@ -1,4 +1,4 @@
-import { fetchCurrentLink } from '@/api/links';
+import { deleteCurrentLink, fetchCurrentLink } from '@/api/links';
 import { resetPlanQueries } from '@/api/queryClient';
 import { storedLinkSchema } from '@/schemas/storedPlan';
 import { getLink, useLinkStore } from '@/stores/link';
@@ -54,4 +54,10 @@ export function markLinkExpired() {
 		revision += 1;
 		useLinkStore.getState().saveEntry('current', { ...link, status: 'expired' });
 	}
+}
+
+/** Removes the link on the server and then on the phone. */
+export async function unlinkInsurance() {
+	await deleteCurrentLink();
+	await saveLink(null);
 }

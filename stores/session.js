@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 
+import { deleteAccount } from '@/api/account';
 import { createSession, deleteSession } from '@/api/auth';
 import { queryClient } from '@/api/queryClient';
 import { readValue, writeValue } from '@/lib/storage';
 import { loadLink, saveLink } from '@/stores/linkActions';
 import { getTokens, restoreTokens, saveToken } from '@/stores/tokens';
-import { loadUserData, unloadUserData } from '@/stores/userData';
+import { deleteUserData, loadUserData, unloadUserData } from '@/stores/userData';
 
 const USER_KEY = 'currentUser/v1';
 
@@ -47,7 +48,7 @@ export async function signIn(provider, providerToken) {
 }
 
 /** Removes the session, the link and the benefit figures from the phone. */
-export async function endSession() {
+async function endSession() {
 	useSessionStore.setState({ user: null });
 	queryClient.clear();
 	await Promise.allSettled([
@@ -69,4 +70,14 @@ export async function expireSession() {
 		useSessionStore.setState({ hasExpired: true });
 		await endSession();
 	}
+}
+
+/** Deletes the account on the server and, only if that succeeds, its data on the phone. */
+export async function deleteAccountAndData() {
+	const { user } = useSessionStore.getState();
+	await deleteAccount();
+	// A request that overlapped the deletion may have been refused as `session_expired`.
+	useSessionStore.setState({ hasExpired: false });
+	await endSession();
+	await deleteUserData(user.id);
 }
