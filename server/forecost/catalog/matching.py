@@ -2,6 +2,7 @@
 
 from forecost.catalog.lookup import (
     find_group,
+    find_service,
     list_group_services,
     list_groups,
     list_services,
@@ -66,7 +67,8 @@ def suggest_specialties(text: str, limit: int) -> list[Specialty]:
 
 def resolve_service(term: str) -> Service | None:
     """Return the service that `term` names, or the first member of the group that it names."""
-    match = _SERVICE_INDEX.resolve(term)
+    # A billing code alone does not establish a free screening, so it gives the diagnostic service.
+    match = find_service(term.strip()) or _SERVICE_INDEX.resolve(term)
     return list_group_services(match.code)[0] if isinstance(match, ServiceGroup) else match
 
 

@@ -15,7 +15,7 @@ Item = TypeVar("Item")
 Words = frozenset[str]
 
 _STOP_WORDS = frozenset(
-    {"and", "cost", "for", "level", "levels", "my", "of", "on", "or", "price", "the", "to"}
+    {"an", "and", "cost", "for", "level", "levels", "my", "of", "on", "or", "price", "the", "to"}
 )
 _CANONICAL_SPELLINGS = {
     "cat scan": "ct scan",
@@ -25,8 +25,10 @@ _CANONICAL_SPELLINGS = {
     "orthopaedic": "orthopedic",
     "sonogram": "ultrasound",
     "vaccination": "vaccine",
+    # Distinct from "without", so that "without contrast" does not match both kinds of scan.
+    "with and without": "with dual",
     "without": "no",
-    "x ray": "xray",
+    "x r": "xr",
 }
 _SPELLING_PATTERN = re.compile(rf"\b({'|'.join(_CANONICAL_SPELLINGS)})")
 # In a shorter word, one edit too often gives another valid word.
@@ -92,19 +94,25 @@ class TermIndex(Generic[Item]):
         return _extract_words(" ".join(self._correct_typo(word) for word in tokenize_text(text)))
 
     def _correct_typo(self, word: str) -> str:
-        if len(word) < _MIN_CORRECTABLE_LENGTH or not word.isalpha() or self._match_prefix(word):
+        if len(word) < _MIN_CORRECTABLE_LENGTH or self._match_prefix(word):
             return word
-        # The first letter must be right: "dental" is not a typo of "mental".
-        candidates = [candidate for candidate in self._vocabulary if candidate[0] == word[0]]
+        candidates = self._list_typo_candidates(word)
         match = process.extractOne(word, candidates, scorer=OSA.distance, score_cutoff=1)
         return match[0] if match else word
+
+    def _list_typo_candidates(self, word: str) -> list[str]:
+        """A typo keeps the first letter ("dental" is not "mental"), and is never in a code."""
+        return [other for other in self._vocabulary if other[0] == word[0] and other.isalpha()]
 
     def _match_prefix(self, prefix: str) -> set[int]:
         return self._merge_postings(word for word in self._vocabulary if word.startswith(prefix))
 
     def _match_similar(self, word: str) -> set[int]:
+        if word in self._postings:
+            return self._postings[word]
+        candidates = self._list_typo_candidates(word)
         matches = process.extract(
-            word, self._vocabulary, scorer=fuzz.ratio, score_cutoff=_MIN_NEAR_MATCH_SIMILARITY
+            word, candidates, scorer=fuzz.ratio, score_cutoff=_MIN_NEAR_MATCH_SIMILARITY
         )
         return self._merge_postings(similar_word for similar_word, _, _ in matches)
 
