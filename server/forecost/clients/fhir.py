@@ -1,0 +1,110 @@
+"""Searches an insurer's FHIR server for a member's resources."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass
+from functools import partial
+from typing import Any, Literal, TypeVar
+from urllib.parse import urlencode, urljoin
+
+import requests
+from pydantic import ValidationError
+from urllib3.connection import port_by_scheme
+from urllib3.util import parse_url
+
+from forecost.clients.fhir_resources import FhirModel, Resource
+from forecost.clients.insurer_http import Deadline, InsurerUnavailableError, parse_response
+from forecost.clients.smart import Grant
+
+MAXIMUM_PAGE_COUNT = 500
+
+ResourceType = TypeVar("ResourceType", bound=Resource)
+
+
+class Issue(FhirModel):
+    severity: str = ""
+
+
+class OperationOutcome(Resource):
+    issue: tuple[Issue, ...] = ()
+
+
+class BundleLink(FhirModel):
+    relation: str = ""
+    url: str = ""
+
+
+class BundleEntry(FhirModel):
+    resource: Mapping[str, Any] = {}
+
+
+class Bundle(FhirModel):
+    resource_type: Literal["Bundle"]
+    link: tuple[BundleLink, ...] = ()
+    entry: tuple[BundleEntry, ...] = ()
+
+    def parse_resources(self, model: type[ResourceType]) -> list[ResourceType]:
+        try:
+            return [
+                model.model_validate(entry.resource)
+                for entry in self.entry
+                if entry.resource.get("resourceType") == model.__name__
+            ]
+        except ValidationError:
+            raise InsurerUnavailableError(f"the reply has an invalid {model.__name__}") from None
+
+
+@dataclass(frozen=True)
+class FhirClient:
+    base_url: str
+    grant: Grant
+    deadline: Deadline
+
+    def search_resources(
+        self, path: str, parameters: Mapping[str, str], model: type[ResourceType]
+    ) -> list[ResourceType]:
+        """Search `path` for the grant's patient, and return each `model` of every page.
+
+        An incomplete result raises, because it would give wrong amounts met.
+        """
+        patient_parameter = {"patient": self.grant.patient} if self.grant.patient else {}
+        query = urlencode({**patient_parameter, **parameters})
+        url = f"{self.base_url.rstrip('/')}/{path}?{query}"
+        resources = []
+        for _ in range(MAXIMUM_PAGE_COUNT):
+            bundle = self._fetch_page(url)
+            resources += bundle.parse_resources(model)
+            next_link = next((link.url for link in bundle.link if link.relation == "next"), None)
+            if not next_link:
+                return resources
+            url = _resolve_next_link(url, next_link)
+        raise InsurerUnavailableError(f"the search has more than {MAXIMUM_PAGE_COUNT} pages")
+
+    def _fetch_page(self, url: str) -> Bundle:
+        headers = {
+            "Accept": "application/fhir+json",
+            "Authorization": f"Bearer {self.grant.access_token}",
+        }
+        response = self.deadline.send_request(partial(requests.get, url, headers=headers))
+        bundle = parse_response(response, Bundle)
+        for outcome in bundle.parse_resources(OperationOutcome):
+            if any(issue.severity in ("error", "fatal") for issue in outcome.issue):
+                raise InsurerUnavailableError("the Bundle has an error OperationOutcome")
+        return bundle
+
+
+def _resolve_next_link(page_url: str, next_link: str) -> str:
+    """Refuse another origin, which would receive the member's access token."""
+    try:
+        next_url = urljoin(page_url, next_link)
+        is_same_origin = _get_origin(next_url) == _get_origin(page_url)
+    except ValueError:
+        raise InsurerUnavailableError("the next link is not a valid URL") from None
+    if not is_same_origin:
+        raise InsurerUnavailableError("the next link has another origin than fhir_base_url")
+    return next_url
+
+
+def _get_origin(url: str) -> tuple[str | None, str | None, int | None]:
+    # requests uses the same parser, so both read the same host from an unusual URL.
+    parts = parse_url(url)
+    return parts.scheme, parts.host, parts.port or port_by_scheme.get(parts.scheme or "")

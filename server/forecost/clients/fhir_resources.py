@@ -1,0 +1,133 @@
+"""The parts of FHIR R4 resources that linking reads. Insurers omit even required elements."""
+
+import re
+from datetime import date, datetime
+from decimal import Decimal
+from typing import Annotated, Any
+
+from dateutil import parser
+from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, model_validator
+from pydantic.alias_generators import to_camel
+
+# A FHIR date may be partial: a period that ends in "2027-06" includes June 30.
+StartDate = Annotated[
+    date, BeforeValidator(lambda value: parser.parse(str(value), default=datetime.min).date())  # noqa: DTZ901
+]
+EndDate = Annotated[
+    date, BeforeValidator(lambda value: parser.parse(str(value), default=datetime.max).date())  # noqa: DTZ901
+]
+
+
+class FhirModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel, coerce_numbers_to_str=True, frozen=True, hide_input_in_errors=True
+    )
+
+    @model_validator(mode="before")
+    @classmethod
+    def remove_nulls(cls, data: Any) -> Any:
+        if not isinstance(data, dict):
+            return data
+        return {name: value for name, value in data.items() if value is not None}
+
+
+class Coding(FhirModel):
+    system: str = ""
+    code: str = ""
+
+
+class CodeableConcept(FhirModel):
+    coding: tuple[Coding, ...] = ()
+
+    @property
+    def codes(self) -> set[str]:
+        """Lowercase and without their systems, because insurers vary both."""
+        return {coding.code.lower() for coding in self.coding}
+
+
+class Identifier(FhirModel):
+    type: CodeableConcept = CodeableConcept()
+    value: str = ""
+
+
+class Reference(FhirModel):
+    reference: str = ""
+
+    def get_id(self, resource_type: str) -> str | None:
+        """Return the id in a relative, absolute or versioned reference to a `resource_type`."""
+        match = re.search(rf"(?:^|/){resource_type}/([^/]+)(?:/_history/[^/]+)?$", self.reference)
+        return match[1] if match else None
+
+
+class Period(FhirModel):
+    start: StartDate | None = None
+    end: EndDate | None = None
+
+
+class Resource(FhirModel):
+    """The name of a subclass is its FHIR resource type."""
+
+    id: str | None = None
+
+
+class CoverageClass(FhirModel):
+    type: CodeableConcept = CodeableConcept()
+    value: str = ""
+    name: str = ""
+
+
+class Coverage(Resource):
+    status: str = ""
+    type: CodeableConcept = CodeableConcept()
+    identifier: tuple[Identifier, ...] = ()
+    subscriber_id: str = ""
+    beneficiary: Reference = Reference()
+    payor: tuple[Reference, ...] = ()
+    period: Period = Period()
+    order: int | None = None
+    classes: tuple[CoverageClass, ...] = Field(default=(), alias="class")
+
+    @property
+    def plan(self) -> CoverageClass:
+        return next((item for item in self.classes if "plan" in item.type.codes), CoverageClass())
+
+
+class Amount(FhirModel):
+    value: Decimal | None = None
+
+
+class Adjudication(FhirModel):
+    category: CodeableConcept = CodeableConcept()
+    reason: CodeableConcept = CodeableConcept()
+    amount: Amount = Amount()
+
+
+class ClaimItem(FhirModel):
+    serviced_date: StartDate | None = None
+    serviced_period: Period = Period()
+    adjudication: tuple[Adjudication, ...] = ()
+
+
+class RelatedClaim(FhirModel):
+    relationship: CodeableConcept = CodeableConcept()
+    reference: Identifier = Identifier()
+
+
+class ClaimInsurance(FhirModel):
+    focal: bool = False
+    coverage: Reference = Reference()
+
+
+class ExplanationOfBenefit(Resource):
+    status: str = "active"
+    use: str = "claim"
+    type: CodeableConcept = CodeableConcept()
+    identifier: tuple[Identifier, ...] = ()
+    patient: Reference = Reference()
+    created: StartDate | None = None
+    billable_period: Period = Period()
+    related: tuple[RelatedClaim, ...] = ()
+    insurance: tuple[ClaimInsurance, ...] = ()
+    total: tuple[Adjudication, ...] = ()
+    adjudication: tuple[Adjudication, ...] = ()
+    item: tuple[ClaimItem, ...] = ()
