@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
+import { useIsDark } from '@/hooks/useIsDark';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
 const MARKER_RENDER_DURATION_MS = 600;
@@ -31,7 +32,7 @@ function createMapStyle(colors) {
  */
 export function DeviceMap({ initialRegion, markers, onSelectMarker, bottomInset = 0 }) {
 	const colors = useThemeColors();
-	const colorScheme = useColorScheme();
+	const isDark = useIsDark();
 
 	return (
 		<MapView
@@ -48,7 +49,7 @@ export function DeviceMap({ initialRegion, markers, onSelectMarker, bottomInset 
 		>
 			{markers.map((marker) => (
 				<BitmapMarker
-					key={[marker.id, marker.label, marker.isSelected, colorScheme].join()}
+					key={[marker.id, marker.label, marker.isSelected, isDark].join()}
 					marker={marker}
 					onPress={() => onSelectMarker?.(marker.id)}
 				/>

@@ -1,5 +1,4 @@
-import { useColorScheme } from 'react-native';
-
+import { useIsDark } from '@/hooks/useIsDark';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
 const NAVIGATION_FONTS = {
@@ -12,7 +11,7 @@ const NAVIGATION_FONTS = {
 /** Returns the theme of the stack headers and the tab bar. */
 export function useNavigationTheme() {
 	const colors = useThemeColors();
-	const isDark = useColorScheme() === 'dark';
+	const isDark = useIsDark();
 
 	return {
 		dark: isDark,

@@ -1,8 +1,7 @@
-import { useColorScheme } from 'react-native';
-
 import palette from '@/constants/palette.json';
+import { useIsDark } from '@/hooks/useIsDark';
 
 /** Returns the current scheme's hex colors, for props that take no class name. */
 export function useThemeColors() {
-	return useColorScheme() === 'dark' ? palette.dark : palette.light;
+	return useIsDark() ? palette.dark : palette.light;
 }

@@ -50,10 +50,9 @@ export function formatRating(rating) {
 	return rating.toFixed(1);
 }
 
-/** Formats a US number as "(512) 555-0142". Any other number is returned unchanged. */
+/** Formats an RFC 3966 number: `'+1-512-555-0142;ext=12'` is "(512) 555-0142 ext. 12". */
 export function formatPhone(phone) {
-	const match = phone.replace(/\D/g, '').match(/^1?(\d{3})(\d{3})(\d{4})$/);
-	return match ? `(${match[1]}) ${match[2]}-${match[3]}` : phone;
+	return phone.replace(/^\+1-(\d{3})-/, '($1) ').replace(';ext=', ' ext. ');
 }
 
 // parseISO reads a date-only string as local midnight, whereas `new Date` reads it as UTC

@@ -4,7 +4,10 @@ const PADDING_FACTOR = 1.4;
 function getExtent(values) {
 	const min = Math.min(...values);
 	const max = Math.max(...values);
-	return { center: (min + max) / 2, span: Math.max((max - min) * PADDING_FACTOR, MIN_SPAN_DEGREES) };
+	return {
+		center: (min + max) / 2,
+		span: Math.max((max - min) * PADDING_FACTOR, MIN_SPAN_DEGREES),
+	};
 }
 
 /**

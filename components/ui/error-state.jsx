@@ -4,7 +4,11 @@ import { EmptyState } from '@/components/ui/empty-state';
 const CONNECTION_ADVICE = 'Check your connection and try again.';
 
 const CONNECTION_ERRORS = {
-	timeout: { icon: 'hourglass-outline', title: 'This is taking too long', advice: CONNECTION_ADVICE },
+	timeout: {
+		icon: 'hourglass-outline',
+		title: 'This is taking too long',
+		advice: CONNECTION_ADVICE,
+	},
 	offline: { icon: 'cloud-offline-outline', title: 'No connection', advice: CONNECTION_ADVICE },
 };
 

@@ -44,7 +44,10 @@ export function ScreenBody({
 				<View className={cn('flex-1', className)}>{children}</View>
 			)}
 			{footer ? (
-				<View className="gap-2.5 px-4 pt-2" style={{ paddingBottom: Math.max(bottomInset, MARGIN) }}>
+				<View
+					className="gap-2.5 px-4 pt-2"
+					style={{ paddingBottom: Math.max(bottomInset, MARGIN) }}
+				>
 					{footer}
 				</View>
 			) : null}

@@ -7,9 +7,10 @@ import { Text } from '@/components/ui/text';
 /**
  * The container of every route. `variant` names what already covers a safe area: the native
  * header ('stack'), the tab bar ('tab') or nothing ('full'). `title` is a pinned large title with
- * an optional `action` beside it. Other props go to ScreenBody.
+ * an optional `action` beside it, and `header` is any other pinned element.
+ * Other props go to ScreenBody.
  */
-export function Screen({ variant = 'stack', title, action, ...props }) {
+export function Screen({ variant = 'stack', title, action, header, ...props }) {
 	const insets = useSafeAreaInsets();
 
 	return (
@@ -25,6 +26,7 @@ export function Screen({ variant = 'stack', title, action, ...props }) {
 					{action}
 				</View>
 			) : null}
+			{header}
 			<ScreenBody bottomInset={variant === 'tab' ? 0 : insets.bottom} {...props} />
 		</View>
 	);

@@ -26,7 +26,9 @@ const TOAST_CONFIG = {
 	success: ({ text1 }) => (
 		<ToastMessage message={text1} icon="checkmark-circle" iconColor="success" />
 	),
-	error: ({ text1 }) => <ToastMessage message={text1} icon="alert-circle" iconColor="destructive" />,
+	error: ({ text1 }) => (
+		<ToastMessage message={text1} icon="alert-circle" iconColor="destructive" />
+	),
 };
 
 /** Renders toasts. The most recently mounted host receives them. */

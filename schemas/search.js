@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import { RADII_MILES, SEARCH_KINDS, SERVICE_CATEGORIES } from '@/constants/search';
+
+// These schemas also read route parameters, which are strings, with '' in place of null.
+const optionalText = z
+	.string()
+	.nullish()
+	.transform((text) => text || null);
+const latitude = z.coerce.number().min(-90).max(90);
+const longitude = z.coerce.number().min(-180).max(180);
+const radiusMiles = z.coerce.number().pipe(z.literal(RADII_MILES));
+const kind = z.enum(Object.keys(SEARCH_KINDS));
+
+export const termSchema = z
+	.string()
+	.trim()
+	.overwrite((text) => text.replace(/\s+/g, ' '))
+	.min(2, 'Type at least 2 characters.')
+	.max(80, 'Use 80 characters or fewer.');
+
+export const searchFormSchema = z.object({ term: termSchema });
+
+export const searchSchema = z.object({
+	kind,
+	term: termSchema,
+	termCode: optionalText,
+	locationLabel: z.string(),
+	city: optionalText,
+	lat: latitude,
+	lng: longitude,
+	radiusMiles,
+});
+
+export const recentSearchSchema = searchSchema.extend({
+	id: z.string(),
+	createdAt: z.iso.datetime(),
+});
+
+export const searchAreaSchema = z.object({
+	place: z
+		.object({ label: z.string(), city: optionalText, lat: latitude, lng: longitude })
+		.nullable(),
+	radiusMiles,
+});
+
+export const searchEntryParamsSchema = z.object({
+	kind: kind.catch('service'),
+	category: z.enum(Object.keys(SERVICE_CATEGORIES)).nullable().catch(null),
+	term: z.string().catch(''),
+});
