@@ -10,7 +10,10 @@ export function PricePin({ label, isSelected = false, isLowPrice = false }) {
 		<View className="p-[7px]">
 			<View
 				style={PIN_SHADOW}
-				className={cn('rounded-full', isSelected ? 'bg-primary px-3 py-2' : 'bg-raised px-2.5 py-1.5')}
+				className={cn(
+					'rounded-full',
+					isSelected ? 'bg-primary px-3 py-2' : 'bg-raised px-2.5 py-1.5',
+				)}
 			>
 				<Text
 					allowFontScaling={false}

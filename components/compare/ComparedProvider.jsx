@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+
+import { PriceLevelBadge } from '@/components/providers/PriceLevelBadge';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { cn } from '@/lib/cn';
+import { ESTIMATE_UNAVAILABLE, getCostHeadline } from '@/lib/estimateText';
+import { describeProvider } from '@/lib/providerText';
+
+/** The head of one column of Compare. */
+export function ComparedProvider({ row, hasCost, isLowestCost, onPress }) {
+	const headline = getCostHeadline(row);
+
+	return (
+		<Card
+			testID="compared-provider"
+			accessibilityHint={isLowestCost ? 'Your lowest cost' : undefined}
+			className={cn(
+				'flex-1 justify-between gap-2 border-2 px-2 py-2.5',
+				isLowestCost ? 'border-success' : 'border-transparent',
+			)}
+			onPress={onPress}
+		>
+			<Text className="font-semibold text-md">{row.name}</Text>
+			{headline ? (
+				<View className="items-start">
+					<Text variant="note" className="text-xs">
+						{headline.label}
+					</Text>
+					<Text variant="amount" className="text-xl tracking-[-0.5px]">
+						{headline.amount}
+					</Text>
+					<PriceLevelBadge priceLevel={row.priceLevel} className="mt-1.5 px-1.5" />
+				</View>
+			) : (
+				<Text variant="note">{hasCost ? ESTIMATE_UNAVAILABLE : describeProvider(row)}</Text>
+			)}
+		</Card>
+	);
+}

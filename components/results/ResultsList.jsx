@@ -1,0 +1,58 @@
+import { FlashList } from '@shopify/flash-list';
+import { ActivityIndicator, View } from 'react-native';
+
+import { EstimateFootnote } from '@/components/estimates/EstimateFootnote';
+import { ResultsOverview } from '@/components/results/ResultsOverview';
+import { RetryRow } from '@/components/status/RetryRow';
+import { TextLink } from '@/components/ui/text-link';
+import { useCanSearch } from '@/hooks/useCanSearch';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+
+// Otherwise a banner that appears above the rows would be scrolled out of view.
+const NO_SCROLL_ANCHOR = { disabled: true };
+
+export function ResultsList({ search, results, bottomInset, renderCard, onChangeLocation }) {
+	const { rows, query } = results;
+	const refreshControl = usePullToRefresh(query.refetch);
+
+	function loadNextPage() {
+		if (query.hasNextPage && !query.isFetching && !query.isError) {
+			query.fetchNextPage();
+		}
+	}
+
+	return (
+		<FlashList
+			aria-label="Providers"
+			data={rows}
+			keyExtractor={(row) => row.id}
+			renderItem={({ item }) => <View className="px-4 pb-3">{renderCard(item)}</View>}
+			ListHeaderComponent={<ResultsOverview search={search} results={results} />}
+			ListFooterComponent={<ListFooter results={results} onChangeLocation={onChangeLocation} />}
+			contentContainerStyle={{ paddingBottom: bottomInset }}
+			maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+			refreshControl={refreshControl}
+			onEndReached={loadNextPage}
+			onEndReachedThreshold={1}
+		/>
+	);
+}
+
+function ListFooter({ results: { summary, query }, onChangeLocation }) {
+	const canSearch = useCanSearch();
+
+	if (query.hasNextPage && query.isError && !query.isFetching) {
+		return (
+			<RetryRow subject="more providers" className="mx-4 mb-4" onRetry={query.fetchNextPage} />
+		);
+	}
+	if (query.hasNextPage) {
+		return <ActivityIndicator aria-label="Loading more providers" className="h-16" />;
+	}
+	return (
+		<View className="items-start gap-4 px-4 pb-4">
+			{summary.costSummary && <EstimateFootnote asOf={summary.benefitsFetchedAt} />}
+			{canSearch && <TextLink label="Change location or distance" onPress={onChangeLocation} />}
+		</View>
+	);
+}
