@@ -4,7 +4,6 @@ import re
 
 from forecost.text import normalize_text, tokenize_text
 
-_TITLES = frozenset({"doctor", "dr"})
 # fmt: off
 _CREDENTIALS = frozenset({
     "aprn", "cnm", "dc", "dds", "dmd", "dnp", "do", "dpm", "dpt", "facc", "facp", "facs", "fnp",
@@ -13,7 +12,7 @@ _CREDENTIALS = frozenset({
 # fmt: on
 # Typed as the second word, these are more likely a surname or the start of one.
 _AMBIGUOUS_CREDENTIALS = frozenset({"do", "od", "pa"})
-_OPTIONAL_WORDS = frozenset({"and", "at", "of", "the"})
+_OPTIONAL_WORDS = frozenset({"and", "at", "doctor", "dr", "of", "the"})
 _ALTERNATIVE_SPELLINGS = {"saint": "st", "st": "saint", "mount": "mt", "mt": "mount"}
 _PARTICLE_PATTERN = re.compile(r"\b(al|da|de|del|der|di|el|la|le|mac|mc|o|van|von) ")
 _APOSTROPHE_PATTERN = re.compile(r"['’](?=\w\w)")
@@ -36,20 +35,18 @@ def extract_name_tokens(name: str) -> list[str]:
         *(token for token in tokenize_text(after_comma) if token not in _CREDENTIALS),
     ]
     alternatives = [_ALTERNATIVE_SPELLINGS.get(token, token) for token in tokens]
-    return list(dict.fromkeys(tokens + alternatives))
+    return [token for token in dict.fromkeys(tokens + alternatives) if token != "dr"]
 
 
 def extract_search_words(term: str) -> list[str]:
     """Return the words of `term` that a name must contain. "Dr. Lee, MD" gives only lee."""
     before_comma, _, after_comma = join_initials(term).partition(",")
     words = tokenize_text(before_comma)
-    if len(words) > 1 and words[0] in _TITLES:
-        del words[0]
+    # The last word can be incomplete: "maria and" is the start of "Maria Anderson".
+    words = [word for word in words[:-1] if word not in _OPTIONAL_WORDS] + words[-1:]
     while _ends_with_credential(words):
         del words[-1]
-    words += [word for word in tokenize_text(after_comma) if word not in _CREDENTIALS]
-    # The last word can be incomplete: "maria and" is the start of "Maria Anderson".
-    return [word for word in words[:-1] if word not in _OPTIONAL_WORDS] + words[-1:]
+    return words + [word for word in tokenize_text(after_comma) if word not in _CREDENTIALS]
 
 
 def _ends_with_credential(words: list[str]) -> bool:

@@ -1,13 +1,13 @@
 """Looks up providers and prices by id.
 
-Each function holds the read lock of `locking` until the transaction ends. Call an outside service
-before these functions, not after them.
+Each function holds the read lock of `locking` until the transaction ends; a query of `provider`
+acquires it implicitly. Call an outside service before these functions, not after them.
 """
 
 from collections.abc import Iterable
 from datetime import date
 
-from sqlalchemy import BigInteger, RowMapping, Text, any_, bindparam, select
+from sqlalchemy import BigInteger, RowMapping, Text, any_, bindparam, exists, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from forecost.catalog.taxonomy import get_specialties
@@ -29,6 +29,9 @@ _PRICES_QUERY = select(*price_table.c["provider_id", "service_code", *Price._fie
     price_table.c.provider_id == any_(bindparam("provider_ids", type_=ARRAY(BigInteger))),
     price_table.c.service_code == any_(bindparam("service_codes", type_=ARRAY(Text))),
 )
+_HAS_PROVIDERS_QUERY = select(
+    exists().where(provider_table.c.network_id == bindparam("network_id"))
+)
 
 
 def get_provider(network_id: int, provider_id: str) -> ProviderResponse:
@@ -40,7 +43,6 @@ def get_provider(network_id: int, provider_id: str) -> ProviderResponse:
 
 def find_providers(network_id: int, provider_ids: Iterable[str]) -> dict[str, ProviderResponse]:
     """Return those of `provider_ids` that are in the network, by id."""
-    # A query of the provider table acquires the read lock implicitly.
     rows = db.session.execute(
         _PROVIDERS_QUERY, {"network_id": network_id, "provider_ids": _parse_ids(provider_ids)}
     )
@@ -62,6 +64,10 @@ def find_prices(
         (format_provider_id(provider_id), service_code): Price(*price_fields)
         for provider_id, service_code, *price_fields in rows
     }
+
+
+def has_providers(network_id: int) -> bool:
+    return bool(db.session.scalar(_HAS_PROVIDERS_QUERY, {"network_id": network_id}))
 
 
 def get_prices_as_of(network_id: int) -> date | None:
