@@ -10,9 +10,11 @@ export function buildProviderTarget(providerId, serviceCode = null) {
 
 /** Returns the fields that identify the bookmark of `search`, which it holds a copy of. */
 export function buildSearchTarget(search) {
-	const { kind, term, termCode, lat, lng, radiusMiles } = search;
+	const { kind, term, termCode, locationLabel, lat, lng, radiusMiles } = search;
+	// Rounded to about a kilometer, because two readings of the phone's position always differ.
+	const area = [locationLabel, lat.toFixed(2), lng.toFixed(2), radiusMiles];
 	return {
-		id: ['search', kind, termCode ?? term.toLowerCase(), lat, lng, radiusMiles].join(':'),
+		id: ['search', kind, termCode ?? term.toLowerCase(), ...area].join(':'),
 		target: 'search',
 		search,
 	};

@@ -14,10 +14,6 @@ export function describeMissingFigure(missingFigure) {
 	return MISSING_FIGURE_MESSAGES[missingFigure];
 }
 
-function describeFirstVisits(visitCount) {
-	return visitCount === 1 ? 'your first visit' : `your first ${visitCount} visits`;
-}
-
 /**
  * Returns the condition of an AlternativeCost, and the opposite one that its estimate assumes.
  * @returns {{ assumed: string, alternative: string }}
@@ -29,10 +25,9 @@ export function describeConditions({ condition, visitCount }) {
 			alternative: 'at a provider in your plan’s second tier',
 		};
 	}
-	return {
-		assumed: `after ${describeFirstVisits(visitCount)} of the plan year`,
-		alternative: `within ${describeFirstVisits(visitCount)} of the plan year`,
-	};
+	const visits =
+		visitCount === 1 ? 'for your first visit' : `within your first ${visitCount} visits`;
+	return { assumed: 'after that', alternative: `${visits} of the plan year` };
 }
 
 /** Returns an AlternativeCost as its amount followed by its condition. */

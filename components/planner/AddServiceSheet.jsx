@@ -9,6 +9,7 @@ import { PageSheet, PageSheetBody } from '@/components/ui/page-sheet';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { getItemKey, listPlannedProviders, listUnplannedItems } from '@/lib/plannerItems';
 import { getServicesHref } from '@/lib/providerRoutes';
+import { getSearchEntryHref } from '@/lib/searchRoutes';
 import { useBookmarksStore } from '@/stores/bookmarks';
 
 /** The ways to add to `items`: a search, another service at a planned provider, or a bookmark. */
@@ -37,7 +38,7 @@ export function AddServiceSheet({ items, isOpen, onClose }) {
 						subtitle="Then add it from its cost breakdown"
 						leading={<IconTile icon="search" />}
 						hasChevron
-						onPress={() => openRoute('/search')}
+						onPress={() => openRoute(getSearchEntryHref({ kind: 'service' }))}
 					/>
 					{listPlannedProviders(items).map(({ providerId, providerName }) => (
 						<ListRow

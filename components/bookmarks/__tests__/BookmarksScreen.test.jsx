@@ -1,0 +1,79 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import BookmarksScreen from '@/app/(tabs)/bookmarks';
+import { buildSearchTarget } from '@/lib/bookmarkTargets';
+import * as bookmarkText from '@/lib/bookmarkText';
+import { getResultsHref } from '@/lib/searchRoutes';
+import { addBookmark, MAX_BOOKMARK_COUNT } from '@/stores/bookmarks';
+import { buildSearch } from '@/tests/estimateBuilders';
+import {
+	bookmarkProvider,
+	bookmarkProviders,
+	loadLinkedMember,
+	storeLink,
+} from '@/tests/memberData';
+import { renderWithProviders } from '@/tests/renderWithProviders';
+
+jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
+
+const getProviderRow = () => screen.getByRole('button', { name: /Barton Creek Radiology/ });
+
+beforeEach(loadLinkedMember);
+
+test('says that nothing is saved yet', () => {
+	renderWithProviders(<BookmarksScreen />);
+
+	expect(screen.getByText('Nothing saved yet.')).toBeOnTheScreen();
+});
+
+test('shows a provider with its service and saved estimate', async () => {
+	await bookmarkProvider();
+
+	renderWithProviders(<BookmarksScreen />);
+
+	expect(getProviderRow()).toHaveTextContent(/Knee MRI · saved .*\$680\.00/);
+});
+
+test('reopens a search from its own parameters', async () => {
+	await addBookmark(buildSearchTarget(buildSearch()), 'Knee MRI');
+	renderWithProviders(<BookmarksScreen />);
+
+	await userEvent.press(screen.getByText('Knee MRI'));
+
+	expect(router.push).toHaveBeenCalledWith(getResultsHref(buildSearch()));
+});
+
+test('deletes a bookmark through the screen reader’s action', async () => {
+	await bookmarkProvider();
+	renderWithProviders(<BookmarksScreen />);
+
+	fireEvent(getProviderRow(), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+
+	expect(await screen.findByText('Nothing saved yet.')).toBeOnTheScreen();
+});
+
+test.each([{ planId: 'gold' }, { planYear: 2028 }])(
+	'marks a snapshot after the link changes to %j',
+	async (linkChange) => {
+		await bookmarkProvider();
+		await storeLink(linkChange);
+
+		renderWithProviders(<BookmarksScreen />);
+
+		expect(screen.getByText('From another plan')).toBeOnTheScreen();
+	},
+);
+
+test('renders no other row when bookmark 200 is added', async () => {
+	await bookmarkProviders(MAX_BOOKMARK_COUNT - 1);
+	// A later clock puts the new bookmark first, and holds back the list's own batches.
+	jest.useFakeTimers({ now: Date.now() + 1000 });
+	renderWithProviders(<BookmarksScreen />);
+	const describeBookmark = jest.spyOn(bookmarkText, 'describeBookmark');
+
+	await act(() => bookmarkProvider());
+	jest.useRealTimers();
+
+	expect(describeBookmark.mock.calls).toMatchObject([[{ title: 'Barton Creek Radiology' }]]);
+});

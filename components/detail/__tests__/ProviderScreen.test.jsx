@@ -1,0 +1,145 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { fetchProviderServices, fetchQuote, fetchReviews } from '@/api/providers';
+import ProviderScreen from '@/app/providers/[id]/index';
+import { buildProvider, buildQuoteResponse, buildService } from '@/tests/estimateBuilders';
+import { loadLinkedMember } from '@/tests/memberData';
+import { buildServerError, stubProviderApi } from '@/tests/providerApi';
+import { renderWithProviders } from '@/tests/renderWithProviders';
+
+jest.mock('@/api/providers');
+jest.mock('@/hooks/useBenefits', () => ({ useBenefits: () => ({ isStale: false }) }));
+jest.mock('expo-router', () => ({
+	useLocalSearchParams: () => ({ id: 'barton', service: '73721' }),
+}));
+
+async function renderProvider(overrides) {
+	fetchQuote.mockResolvedValue(buildQuoteResponse(overrides));
+	const { adapters } = renderWithProviders(<ProviderScreen />);
+	await screen.findByText('In network');
+	return adapters;
+}
+
+function buildReviewPage(ids, nextCursor) {
+	const items = ids.map((id) => ({ id, stars: 5, text: `Review ${id}`, date: '2026-12-18' }));
+	return { items, nextCursor };
+}
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+beforeEach(async () => {
+	stubProviderApi();
+	await loadLinkedMember();
+});
+
+test.each([
+	'Average price: $1,200.00',
+	'Remaining deductible: $500.00',
+	'Copay: $50.00',
+	'Coinsurance: 20%',
+	'Estimated plan payment: $520.00',
+	'Your estimated cost · Knee MRI: $680.00',
+])('the cost card shows "%s"', async (figure) => {
+	await renderProvider();
+
+	expect(screen.getByLabelText(figure)).toBeOnTheScreen();
+});
+
+test('a service without a price reads "Estimate unavailable"', async () => {
+	await renderProvider({ quote: null, estimate: null });
+
+	expect(screen.getByText('Estimate unavailable')).toBeOnTheScreen();
+});
+
+test('cached benefits are labelled "may be out of date"', async () => {
+	await renderProvider({ benefits: { isStale: true } });
+
+	expect(screen.getByText('may be out of date')).toBeOnTheScreen();
+});
+
+test('Call is hidden without a phone number', async () => {
+	await renderProvider({ provider: buildProvider({ phone: null }) });
+
+	expect(screen.queryByRole('button', { name: 'Call' })).toBeNull();
+});
+
+test('a phone that cannot call shows the number', async () => {
+	const adapters = await renderProvider();
+	adapters.openUrl.mockRejectedValue(new Error('No dialer'));
+
+	await pressButton('Call');
+
+	expect(await screen.findByText('Couldn’t start a call to (512) 555-0142.')).toBeOnTheScreen();
+});
+
+test('an unknown new-patient status is not shown as a refusal', async () => {
+	await renderProvider({ provider: buildProvider({ acceptsNewPatients: null }) });
+
+	expect(screen.queryByText(/new patients/)).toBeNull();
+});
+
+test('the provider’s other services show the member’s cost', async () => {
+	const service = buildService({ code: '70551', label: 'Brain MRI' });
+	const items = [buildQuoteResponse({ service })];
+	fetchProviderServices.mockResolvedValue({ items, totalCount: 1, nextCursor: null });
+
+	await renderProvider();
+
+	expect(await screen.findByRole('button', { name: /Brain MRI/ })).toHaveTextContent(/\$680\.00/);
+});
+
+describe('reviews', () => {
+	test('"More" appends the next page, and disappears after the last', async () => {
+		fetchReviews.mockResolvedValueOnce(buildReviewPage(['1', '2'], 'cursor'));
+		fetchReviews.mockResolvedValueOnce(buildReviewPage(['3'], null));
+		await renderProvider();
+
+		await pressButton('More');
+
+		await screen.findByText('Review 3');
+		expect(screen.getAllByText(/^Review \d/)).toHaveLength(3);
+		expect(screen.queryByRole('button', { name: 'More' })).toBeNull();
+	});
+
+	test('an empty list reads "No reviews yet"', async () => {
+		await renderProvider();
+
+		expect(await screen.findByText('No reviews yet')).toBeOnTheScreen();
+	});
+
+	test('an outage does not read as "No reviews yet"', async () => {
+		fetchReviews.mockRejectedValue(buildServerError(503));
+
+		await renderProvider();
+
+		expect(await screen.findByText('Couldn’t load reviews.')).toBeOnTheScreen();
+	});
+});
+
+describe('Share', () => {
+	test('shares the image of the estimate card', async () => {
+		const adapters = await renderProvider();
+
+		await pressButton('Share');
+		await pressButton('Share image');
+
+		expect(adapters.shareImage).toHaveBeenCalledWith({ current: expect.anything() });
+	});
+
+	test('shares the estimate as text', async () => {
+		const adapters = await renderProvider();
+
+		await pressButton('Share');
+		await pressButton('Share as text');
+
+		expect(adapters.shareText).toHaveBeenCalledWith(expect.stringContaining('$680.00'));
+	});
+
+	test('shares text at once when there is no estimate', async () => {
+		const adapters = await renderProvider({ quote: null, estimate: null });
+
+		await pressButton('Share');
+
+		expect(adapters.shareText).toHaveBeenCalledWith(expect.stringContaining('Barton Creek'));
+	});
+});

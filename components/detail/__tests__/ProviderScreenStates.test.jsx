@@ -1,0 +1,114 @@
+import { onlineManager } from '@tanstack/react-query';
+import { renderHook, screen, userEvent } from '@testing-library/react-native';
+
+import { ApiError } from '@/api/ApiError';
+import { fetchQuote } from '@/api/providers';
+import ProviderScreen from '@/app/providers/[id]/index';
+import { useOpenProvider } from '@/hooks/useOpenProvider';
+import { useBookmarksStore } from '@/stores/bookmarks';
+import {
+	buildEstimate,
+	buildProviderRow,
+	buildQuoteResponse,
+	buildSearch,
+	buildSearchSummary,
+} from '@/tests/estimateBuilders';
+import { bookmarkProvider, loadLinkedMember, storeLink } from '@/tests/memberData';
+import { buildServerError, stubProviderApi } from '@/tests/providerApi';
+import { createWrapper, renderWithProviders } from '@/tests/renderWithProviders';
+
+jest.mock('@/api/providers');
+jest.mock('@/hooks/useBenefits', () => ({ useBenefits: () => ({ isStale: false }) }));
+jest.mock('expo-router', () => ({
+	router: { push: jest.fn() },
+	useLocalSearchParams: () => ({ id: 'barton', service: '73721' }),
+}));
+
+function goOffline() {
+	onlineManager.setOnline(false);
+	fetchQuote.mockRejectedValue(new ApiError('offline'));
+}
+
+beforeEach(async () => {
+	stubProviderApi();
+	await loadLinkedMember();
+});
+
+test('shows the search row before any request ends', () => {
+	fetchQuote.mockReturnValue(new Promise(() => {}));
+	const openProvider = renderHook(useOpenProvider, { wrapper: createWrapper() }).result.current;
+	openProvider(buildProviderRow(), buildSearchSummary(), buildSearch());
+
+	renderWithProviders(<ProviderScreen />);
+
+	expect(screen.getByText('$680.00')).toBeOnTheScreen();
+});
+
+test('Retry loads the provider after a timeout', async () => {
+	fetchQuote.mockRejectedValueOnce(new ApiError('timeout'));
+	renderWithProviders(<ProviderScreen />);
+
+	await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+	expect(await screen.findByText('$680.00')).toBeOnTheScreen();
+});
+
+test('an expired link offers Relink', async () => {
+	await storeLink({ status: 'expired' });
+	fetchQuote.mockRejectedValue(buildServerError(401, 'link_expired'));
+
+	renderWithProviders(<ProviderScreen />);
+
+	expect(await screen.findByRole('button', { name: 'Relink' })).toBeOnTheScreen();
+});
+
+describe('a bookmarked provider', () => {
+	beforeEach(() => bookmarkProvider());
+
+	test('gets a fresh estimate online, which replaces the snapshot', async () => {
+		const estimate = buildEstimate({ yourCost: '280.00' });
+		fetchQuote.mockResolvedValue(buildQuoteResponse({ estimate }));
+
+		renderWithProviders(<ProviderScreen />);
+
+		await screen.findByText('$280.00');
+		const [bookmark] = Object.values(useBookmarksStore.getState().entries);
+		expect(bookmark.snapshot.cost.estimate.yourCost).toBe('280.00');
+	});
+
+	test('shows the snapshot offline, labelled "may be out of date"', async () => {
+		goOffline();
+
+		renderWithProviders(<ProviderScreen />);
+
+		expect(await screen.findByText('$680.00')).toBeOnTheScreen();
+		expect(screen.getByText('may be out of date')).toBeOnTheScreen();
+	});
+
+	test('shows the snapshot during an outage', async () => {
+		fetchQuote.mockRejectedValue(buildServerError(503));
+
+		renderWithProviders(<ProviderScreen />);
+
+		expect(await screen.findByText(/^Showing what you saved on/)).toBeOnTheScreen();
+	});
+
+	test('says when the snapshot is from another plan', async () => {
+		await storeLink({ planId: 'gold' });
+		goOffline();
+
+		renderWithProviders(<ProviderScreen />);
+
+		expect(await screen.findByText('This is from another plan.')).toBeOnTheScreen();
+	});
+
+	test('loses the badge and the estimate after leaving the network', async () => {
+		fetchQuote.mockRejectedValue(buildServerError(404, 'provider_not_found'));
+
+		renderWithProviders(<ProviderScreen />);
+
+		expect(await screen.findByText('Not in your network')).toBeOnTheScreen();
+		expect(screen.queryByText('In network')).toBeNull();
+		expect(screen.queryByText('$680.00')).toBeNull();
+	});
+});

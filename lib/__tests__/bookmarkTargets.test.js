@@ -1,0 +1,22 @@
+import { buildProviderTarget, buildSearchTarget } from '@/lib/bookmarkTargets';
+import { buildSearch } from '@/tests/estimateBuilders';
+
+const getSearchId = (overrides) => buildSearchTarget(buildSearch(overrides)).id;
+
+test('two services at one provider are different targets', () => {
+	expect(buildProviderTarget('a', '73721').id).not.toBe(buildProviderTarget('a', '70551').id);
+});
+
+test('a typed term is the same target in any case', () => {
+	expect(getSearchId({ term: 'MRI', termCode: null })).toBe(
+		getSearchId({ term: 'mri', termCode: null }),
+	);
+});
+
+test('two readings of one position are the same target', () => {
+	expect(getSearchId({ lat: 30.27131 })).toBe(getSearchId({ lat: 30.27144 }));
+});
+
+test('two radii are different targets', () => {
+	expect(getSearchId({ radiusMiles: 5 })).not.toBe(getSearchId({ radiusMiles: 10 }));
+});

@@ -1,0 +1,47 @@
+// Puts a linked member, and what they saved, on the phone of a unit test.
+import { buildProviderTarget } from '@/lib/bookmarkTargets';
+import { buildPlannerItem } from '@/lib/plannerItems';
+import { buildCostFromQuote } from '@/lib/providerCost';
+import { addBookmark } from '@/stores/bookmarks';
+import { useLinkStore } from '@/stores/link';
+import { addPlannerItem } from '@/stores/planner';
+import { loadUserData } from '@/stores/userData';
+import { buildProvider, buildQuoteResponse, buildService, PLAN } from '@/tests/estimateBuilders';
+
+export const USER_ID = 'user-1';
+
+export function storeLink(overrides) {
+	return useLinkStore.getState().saveEntry('current', {
+		...PLAN,
+		id: 'link-1',
+		insurerId: 'larkspur',
+		insurerName: 'Larkspur Health',
+		memberIdLast4: '4821',
+		status: 'linked',
+		...overrides,
+	});
+}
+
+export async function loadLinkedMember() {
+	await loadUserData(USER_ID);
+	await storeLink();
+}
+
+/** Bookmarks the knee MRI at a provider built from `overrides`. */
+export function bookmarkProvider(overrides) {
+	const provider = buildProvider(overrides);
+	const cost = buildCostFromQuote(buildQuoteResponse());
+	const listing = { plan: PLAN, provider, cost, priceLevel: 'typical' };
+	return addBookmark(buildProviderTarget(provider.id, cost.service.code), provider.name, listing);
+}
+
+export async function bookmarkProviders(count) {
+	for (let index = 0; index < count; index += 1) {
+		await bookmarkProvider({ id: `provider-${index}`, name: `Provider ${index}` });
+	}
+}
+
+/** Adds a service built from `overrides` to the planner. */
+export function planService(overrides) {
+	return addPlannerItem(buildPlannerItem(buildProvider(), buildService(overrides)));
+}
