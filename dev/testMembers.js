@@ -20,12 +20,15 @@ async function submitInsurerLogin(loginUrl, username) {
 	return response.headers.location;
 }
 
-/** Links the test member `username`. Returns the `grant` that `setInsurerFault` takes. */
+/** Onboards the test member `username`. Returns the `grant` that `setInsurerFault` takes. */
 async function linkMember(client, username, insurerId = 'larkspur') {
 	const { data: attempt } = await client.post('/links', { insurerId });
 	const { searchParams } = new URL(await submitInsurerLogin(attempt.url, username));
 	const code = searchParams.get('code');
 	await client.post(`/links/${attempt.id}/complete`, { code, state: searchParams.get('state') });
+	// The members `expired` and `unmatched` are refused here, as they are in the app.
+	const coverageType = username === 'family' ? 'family' : 'self';
+	await client.patch('/benefits', { coverageType }, { validateStatus: (status) => status < 500 });
 	return { insurerId, code };
 }
 

@@ -28,7 +28,7 @@ const optionalMoney = z
 	.transform((text) => text.trim() || null)
 	.pipe(money.nullable());
 
-export const amountsSchema = z.object({
+const amountsSchema = z.object({
 	coverageType: z.enum(['self', 'family']),
 	deductibleMet: optionalMoney,
 	deductibleTotal: optionalMoney,
@@ -37,6 +37,31 @@ export const amountsSchema = z.object({
 	oopMaxMet: optionalMoney,
 	oopMaxTotal: optionalMoney,
 });
+
+/** Returns the schema of the amounts form, in which a changed amount met cannot pass its total. */
+export function createAmountsSchema({ member, family }) {
+	return amountsSchema.superRefine((values, context) => {
+		function checkAmountMet(name, currentAmount, total) {
+			if (
+				total !== null &&
+				values[name] !== currentAmount &&
+				Number(values[name]) > Number(total)
+			) {
+				const message = `That’s more than your plan’s ${formatShortMoney(total)}.`;
+				context.addIssue({ code: 'custom', path: [name], message });
+			}
+		}
+		// One person can meet a total that the family shares.
+		const isFamily = values.coverageType === 'family';
+		const deductibleTotal = isFamily ? family.deductible.total : values.deductibleTotal;
+		const oopMaxTotal = isFamily ? family.oopMax.total : values.oopMaxTotal;
+
+		checkAmountMet('deductibleMet', member.deductible.met, deductibleTotal);
+		checkAmountMet('oopMaxMet', member.oopMax.met, oopMaxTotal);
+		checkAmountMet('familyDeductibleMet', family.deductible.met, family.deductible.total);
+		checkAmountMet('familyOopMaxMet', family.oopMax.met, family.oopMax.total);
+	});
+}
 
 const UNCOVERED_RULE = {
 	isCovered: false,

@@ -10,7 +10,7 @@ import { PageSheetBody } from '@/components/ui/page-sheet';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { useCorrectionForm } from '@/hooks/useCorrectionForm';
 import { formatMoney } from '@/lib/format';
-import { amountsSchema } from '@/schemas/benefitCorrections';
+import { createAmountsSchema } from '@/schemas/benefitCorrections';
 import { useLink } from '@/stores/link';
 
 const SECTIONS = [
@@ -44,7 +44,7 @@ function buildDefaultValues({ coverageType, member, family }) {
 
 export function AmountsForm({ benefits, isSaving, onSave, onDirtyChange }) {
 	const { control, handleSubmit, resetField, dirtyFields } = useCorrectionForm({
-		schema: amountsSchema,
+		schema: createAmountsSchema(benefits),
 		defaultValues: buildDefaultValues(benefits),
 		onDirtyChange,
 	});
@@ -61,7 +61,8 @@ export function AmountsForm({ benefits, isSaving, onSave, onDirtyChange }) {
 
 	// An unchanged figure is left out, so that it keeps following the insurer's.
 	function saveChanges(values) {
-		onSave(Object.fromEntries(Object.entries(values).filter(([name]) => dirtyFields[name])));
+		const changes = Object.entries(values).filter(([name]) => dirtyFields[name]);
+		onSave({ ...Object.fromEntries(changes), coverageType: values.coverageType });
 	}
 
 	return (

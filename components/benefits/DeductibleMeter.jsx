@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 
 import { AccumulatorMeter, MeterSkeleton } from '@/components/benefits/AccumulatorMeter';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { SkeletonGroup } from '@/components/ui/skeleton';
 import { StaleBadge } from '@/components/ui/stale-badge';
@@ -12,6 +14,9 @@ export function DeductibleMeter() {
 
 	if (!benefits) {
 		return error ? null : <DeductibleSkeleton />;
+	}
+	if (benefits.coverageType === null) {
+		return <CoverageQuestionBanner />;
 	}
 	const accumulator = {
 		total: benefits.deductibleTotal,
@@ -34,5 +39,17 @@ function DeductibleSkeleton() {
 				<MeterSkeleton />
 			</Card>
 		</SkeletonGroup>
+	);
+}
+
+/** Shown if the member left onboarding before answering, because the deductible depends on it. */
+function CoverageQuestionBanner() {
+	return (
+		<Banner
+			tone="info"
+			title="Who does your plan cover?"
+			message="Your deductible depends on it."
+			action={<Button label="Answer" size="small" onPress={() => router.push('/link/success')} />}
+		/>
 	);
 }

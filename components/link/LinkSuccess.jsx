@@ -14,7 +14,7 @@ import { describeFailure } from '@/lib/failureText';
 
 /** Confirms the linked plan and asks whom it covers, which insurers do not report. */
 export function LinkSuccess({ link, onDone }) {
-	const { benefits } = useBenefits();
+	const { benefits, error: benefitsError } = useBenefits();
 	const update = useUpdateBenefits();
 	const [chosenType, setChosenType] = useState(null);
 	const coverageType = chosenType ?? benefits?.coverageType ?? 'self';
@@ -28,21 +28,17 @@ export function LinkSuccess({ link, onDone }) {
 		}
 	}
 
-	function saveAnswer() {
-		// Until the benefits load, the default could overwrite the answer of an earlier link.
-		if (chosenType === null && benefits?.coverageType !== null) {
-			onDone();
-		} else {
-			update.mutate({ coverageType }, { onSuccess: onDone, onError: handleError });
-		}
-	}
+	const startButton = (
+		<Button
+			label="Start searching"
+			// Until the benefits load, the default could overwrite the answer of an earlier link.
+			isLoading={update.isPending || (!benefits && !benefitsError)}
+			onPress={() => update.mutate({ coverageType }, { onSuccess: onDone, onError: handleError })}
+		/>
+	);
 
 	return (
-		<Screen
-			variant="full"
-			className="justify-center"
-			footer={<Button label="Start searching" isLoading={update.isPending} onPress={saveAnswer} />}
-		>
+		<Screen variant="full" className="justify-center" footer={startButton}>
 			<View className="mb-3 items-center gap-2">
 				<Icon name="checkmark-circle" size={76} color="success" />
 				<Text variant="title" className="text-center">
