@@ -1,4 +1,5 @@
 const ADVICE = {
+	insurer_unavailable: 'Your insurer isn’t responding. Try again in a few minutes.',
 	link_expired: 'Your insurance link expired. Relink, then try again.',
 	too_many_requests: 'There were too many attempts. Wait a minute and try again.',
 	offline: 'Check your connection and try again.',

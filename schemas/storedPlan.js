@@ -8,6 +8,7 @@ export const storedLinkSchema = z.object({
 	planName: z.string().nullable(),
 	memberIdLast4: z.string().nullable(),
 	planYear: z.number(),
+	hasActiveCoverage: z.boolean(),
 	status: z.enum(['linked', 'expired']),
 });
 

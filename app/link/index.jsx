@@ -3,10 +3,9 @@ import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { LinkHeader } from '@/components/link/LinkHeader';
+import { MissingPlanBanner } from '@/components/link/MissingPlanBanner';
 import { NotListedHelp } from '@/components/link/NotListedHelp';
 import { SearchableList } from '@/components/link/SearchableList';
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
@@ -68,17 +67,7 @@ function Introduction() {
 				{situation} We read your plan and claims to see how much of your deductible is left. You
 				sign in on your insurer’s own page.
 			</Text>
-			{link?.planId === null && (
-				<Banner
-					tone="info"
-					title={`${link.insurerName} is linked.`}
-					message="Tell us which plan is yours."
-					action={
-						<Button label="Choose plan" size="small" onPress={() => router.push('/link/plan')} />
-					}
-					className="mt-1"
-				/>
-			)}
+			{link?.planId === null && <MissingPlanBanner link={link} />}
 		</View>
 	);
 }

@@ -7,7 +7,7 @@ import { useLink } from '@/stores/link';
 export default function PlanPickerScreen() {
 	const link = useLink();
 
-	if (!link) {
+	if (!link?.hasActiveCoverage) {
 		return <Redirect href="/link" />;
 	}
 

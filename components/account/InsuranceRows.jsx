@@ -14,6 +14,7 @@ import { unlinkInsurance } from '@/stores/linkActions';
 const STATUS_BADGES = {
 	linked: { label: 'Linked', tone: 'success' },
 	expired: { label: 'Expired', tone: 'warning' },
+	ended: { label: 'Ended', tone: 'warning' },
 };
 
 export function InsuranceRows() {
@@ -37,11 +38,13 @@ export function InsuranceRows() {
 	return (
 		<ListGroup>
 			<LinkedPlanRow link={link} />
-			<ListRow
-				title={link.planId ? 'Change plan' : 'Choose plan'}
-				hasChevron
-				onPress={() => router.push('/link/plan')}
-			/>
+			{link.hasActiveCoverage && (
+				<ListRow
+					title={link.planId ? 'Change plan' : 'Choose plan'}
+					hasChevron
+					onPress={() => router.push('/link/plan')}
+				/>
+			)}
 			<ListRow title="Relink insurance" hasChevron onPress={openInsurers} />
 			<ConfirmedActionRow
 				title="Unlink insurance"
@@ -59,7 +62,7 @@ export function InsuranceRows() {
 
 function LinkedPlanRow({ link }) {
 	const isLargeText = useIsLargeText();
-	const badgeProps = STATUS_BADGES[link.status];
+	const badgeProps = STATUS_BADGES[link.hasActiveCoverage ? link.status : 'ended'];
 
 	return (
 		<ListRow
