@@ -6,6 +6,7 @@ from typing import Annotated, Any
 from pydantic import BaseModel, ConfigDict, Field, PlainSerializer, StringConstraints
 from pydantic.alias_generators import to_camel
 from spectree import Response, SecurityScheme, SecuritySchemeData, SpecTree
+from spectree.models import SecureType
 
 ERROR_STATUSES = (400, 401, 403, 404, 409, 413, 415, 422, 429, 503)
 
@@ -75,7 +76,7 @@ api = SpecTree(
     security_schemes=[
         SecurityScheme(
             name="session",
-            data=SecuritySchemeData(type="http", scheme="bearer"),
+            data=SecuritySchemeData(type=SecureType.HTTP, scheme="bearer"),
         )
     ],
     security={"session": []},

@@ -12,7 +12,7 @@ REDIS_TIMEOUT_OPTIONS = {"socket_timeout": 0.25, "socket_connect_timeout": 0.25}
 logger = logging.getLogger(__name__)
 
 
-def create_celery(app: Flask, redis_url: str) -> Celery:
+def create_celery(app: Flask, redis_url: str) -> "Celery[Any]":
     """Return a Celery application whose tasks run in an application context of `app`."""
 
     class ContextTask(Task):  # type: ignore[type-arg]
@@ -31,7 +31,7 @@ def enqueue_task(task: "Task[Any, Any]", *args: object) -> bool:
     transport_options = {**REDIS_TIMEOUT_OPTIONS, "max_retries": 0}
     try:
         with task.app.connection_for_write(transport_options=transport_options) as connection:
-            task.apply_async(args, connection=connection, retry=False)
+            task.apply_async(args, producer=task.app.amqp.Producer(connection), retry=False)
     except OperationalError:
         logger.warning("Task %s was not published: the broker is unavailable.", task.name)
         return False
