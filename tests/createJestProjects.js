@@ -9,6 +9,7 @@ function createProject(platform, { testMatch, setupFiles = [] }) {
 	).transformIgnorePatterns;
 
 	return {
+		displayName: platform,
 		preset,
 		rootDir: ROOT_DIRECTORY,
 		testMatch,
