@@ -11,7 +11,7 @@ FAKES_PORT = 5002
 DEV_HOST = os.environ.get("DEV_HOST", "localhost")
 DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql:///forecost")
 REDIS_URL = os.environ.get("REDIS_URL", "redis://127.0.0.1:6379/0")
-GENERATED_DIRECTORY = Path(__file__).parent / "generated"
+SAMPLE_INSURERS_FILE = Path(__file__).parent / "generated" / "insurers.toml"
 
 GOOGLE_CLIENT_ID = "forecost-development.apps.example"
 FACEBOOK_APP_ID = "100000000000001"
@@ -38,5 +38,5 @@ def build_dev_settings(
         facebook_app_secret=FACEBOOK_APP_SECRET,
         facebook_graph_url=f"{fakes_url}/facebook",
         geocoder_url=f"{fakes_url}/geocoder",
-        insurers_file=os.environ.get("INSURERS_FILE", GENERATED_DIRECTORY / "insurers.toml"),
+        insurers_file=os.environ.get("INSURERS_FILE", SAMPLE_INSURERS_FILE),
     )
