@@ -1,6 +1,9 @@
 """The metro areas that have sample providers."""
 
+import math
 from dataclasses import dataclass
+
+from dev.sample_data.files import Json
 
 
 @dataclass(frozen=True)
@@ -10,6 +13,10 @@ class Metro:
     area_code: str
     lat: float
     lng: float
+
+    def get_distance_degrees(self, postal_record: Json) -> float:
+        position = float(postal_record["lat"]), float(postal_record["long"])
+        return math.dist(position, (self.lat, self.lng))
 
 
 AUSTIN = Metro("Austin", "TX", "512", 30.2713, -97.7426)

@@ -16,6 +16,13 @@ from forecost.settings import get_settings
 
 MAXIMUM_LOCATION_COUNT = 5
 _STREET_ADDRESS_PATTERN = re.compile(r"\d.* [a-z]")
+# Common names that the postal data lacks or assigns to another city.
+_NICKNAMES = {
+    "dc": "washington dc",
+    "philly": "philadelphia pa",
+    "sf": "san francisco ca",
+    "vegas": "las vegas nv",
+}
 
 logger = logging.getLogger(__name__)
 
@@ -27,7 +34,7 @@ def find_locations(text: str) -> list[LocationResponse]:
         return _query_geocoder(text, fallback=zip_locations)
     if zip_code or not re.search("[a-z]", name):
         return zip_locations
-    city_locations = _find_city_locations(name)
+    city_locations = _find_city_locations(_NICKNAMES.get(name, name))
     if city_locations or not get_settings().geocoder_url:
         return city_locations
     # Neighborhoods and unincorporated areas have no postal name.

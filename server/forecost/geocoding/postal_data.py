@@ -39,10 +39,10 @@ def build_zip_code_rows(records: list[Record]) -> list[Record]:
 
 def build_city_rows(records: list[Record]) -> list[Record]:
     """Return one row per name and state. A city's own name takes precedence over an alias."""
-    groups: dict[tuple[int, str, str], list[Record]] = defaultdict(list)
+    groups: dict[tuple[bool, str, str], list[Record]] = defaultdict(list)
     for record in records:
-        for precedence, typed_name, display_name in _list_names(record):
-            key = (precedence, build_city_key(typed_name), record["state"])
+        for is_alias, typed_name, display_name in _list_names(record):
+            key = (is_alias, build_city_key(typed_name), record["state"])
             groups[key].append({**record, "city": display_name})
 
     rows: dict[tuple[str, str], Record] = {}
@@ -51,14 +51,11 @@ def build_city_rows(records: list[Record]) -> list[Record]:
     return list(rows.values())
 
 
-def _list_names(record: Record) -> Iterator[tuple[int, str, str]]:
-    """Yield (precedence, typed name, display name) for each city name of a ZIP code."""
-    yield 0, record["city"], record["city"]
-    for name in record["acceptable_cities"]:
-        yield 1, name, name if len(name) > _MAXIMUM_ACRONYM_LENGTH else record["city"]
-    # These are informal names and abbreviations.
-    for name in record["unacceptable_cities"]:
-        yield 2, name, record["city"]
+def _list_names(record: Record) -> Iterator[tuple[bool, str, str]]:
+    """Yield (is alias, typed name, display name) for each city name of a ZIP code."""
+    yield False, record["city"], record["city"]
+    for name in record["acceptable_cities"] + record["unacceptable_cities"]:
+        yield True, name, name if len(name) > _MAXIMUM_ACRONYM_LENGTH else record["city"]
 
 
 def _build_city_row(search_key: str, state: str, records: list[Record]) -> Record:

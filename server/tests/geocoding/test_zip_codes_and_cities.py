@@ -50,6 +50,14 @@ def test_bare_city_lists_the_largest_first(geocode):
     assert [location["label"] for location in response.json[:2]] == ["Portland, OR", "Portland, ME"]
 
 
+@pytest.mark.parametrize(
+    ("text", "expected_label"),
+    [("SF", "San Francisco, CA"), ("LA", "Los Angeles, CA"), ("Manhattan", "Manhattan, NY")],
+)
+def test_informal_name_lists_the_best_known_city_first(geocode, text, expected_label):
+    assert geocode(text).json[0]["label"] == expected_label
+
+
 def test_city_is_placed_near_its_center(geocode):
     [location] = geocode("Austin, TX").json
 
