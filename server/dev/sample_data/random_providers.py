@@ -1,6 +1,5 @@
 """Generates the providers of a metro area. The same metro always gives the same providers."""
 
-import math
 from collections.abc import Iterator
 from random import Random
 
@@ -11,7 +10,8 @@ from dev.sample_data.models import SPECIALTIES, Address, Person, SampleProvider
 
 NAMES = read_toml("names.toml")
 PROVIDER_TYPES = read_csv("provider_types.csv")
-BUILDING_COUNT = 45
+METRO_RADIUS_DEGREES = 0.16
+OFFICE_BUILDING_COUNT = 40
 PRICE_FACTORS = (0.7, 0.78, 0.85, 0.9, 0.95, 1.0, 1.05, 1.12, 1.2, 1.35, 1.55, 1.9)
 SURGERY_CENTER_DISCOUNT = 0.55
 REVIEW_COUNTS = (0, 2, 3, 4, 5, 6, 7, 8, 9, 12, 14, 17, 26, 38)
@@ -22,9 +22,8 @@ class ProviderGenerator:
         self._metro = metro
         self._npis = npis
         self._random = Random(metro.city)
-        self._addresses = [
-            self._build_address(record) for record in _find_nearest_records(postal_records, metro)
-        ]
+        self._postal_records = _filter_local_records(postal_records, metro)
+        self._office_buildings = [self._build_address() for _ in range(OFFICE_BUILDING_COUNT)]
         prefixes = NAMES["facility_prefixes"]
         self._unused_prefixes = self._random.sample(prefixes, len(prefixes))
         self._used_names: set[str] = set()
@@ -48,7 +47,9 @@ class ProviderGenerator:
             name=person.name if person else self._build_facility_name(provider_type),
             person=person,
             specialty=SPECIALTIES[specialty_code],
-            address=self._random.choice(self._addresses),
+            address=self._random.choice(self._office_buildings)
+            if person
+            else self._build_address(),
             phone=self._build_phone() if self._draw_boolean(0.95) else None,
             is_accepting_patients=person is None or self._draw_boolean(0.8),
             insurer_ids=frozenset(INSURERS) if is_complete else self._draw_insurer_ids(),
@@ -77,7 +78,8 @@ class ProviderGenerator:
         suffix = self._random.choice(provider_type["facility_names"].split("; "))
         return f"{self._unused_prefixes.pop()} {suffix}"
 
-    def _build_address(self, postal_record: Json) -> Address:
+    def _build_address(self) -> Address:
+        postal_record = self._random.choice(self._postal_records)
         house_number = self._random.randrange(100, 6000, 10)
         return Address(
             street=f"{house_number} {self._random.choice(NAMES['streets'])}",
@@ -107,13 +109,11 @@ class ProviderGenerator:
         return self._random.random() < probability
 
 
-def _find_nearest_records(postal_records: list[Json], metro: Metro) -> list[Json]:
-    def get_distance(record: Json) -> float:
-        return math.dist((float(record["lat"]), float(record["long"])), (metro.lat, metro.lng))
-
-    street_records = [
+def _filter_local_records(postal_records: list[Json], metro: Metro) -> list[Json]:
+    return [
         record
         for record in postal_records
-        if record["state"] == metro.state and record["zip_code_type"] == "STANDARD"
+        if record["state"] == metro.state
+        and record["zip_code_type"] == "STANDARD"
+        and metro.get_distance_degrees(record) < METRO_RADIUS_DEGREES
     ]
-    return sorted(street_records, key=get_distance)[:BUILDING_COUNT]

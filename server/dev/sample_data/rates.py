@@ -9,10 +9,12 @@ from dev.sample_data.fee_schedules import Fee, build_base_schedule, read_fixed_s
 from dev.sample_data.files import Json
 from dev.sample_data.insurers import SampleInsurer
 from dev.sample_data.models import SampleProvider
-from forecost.catalog.lookup import list_services_by_billing_code
+from forecost.catalog.lookup import list_services, list_services_by_billing_code
 
 PLACEHOLDER_AMOUNTS = (0.01, 9_999_999.99)
 PLACEHOLDER_PROBABILITY = 0.02
+# Only Larkspur prices the whole catalog, which keeps the import quick.
+COMMON_BILLING_CODES = {service.billing_code for service in list_services()[:200]}
 
 
 class Contract(NamedTuple):
@@ -42,6 +44,7 @@ def build_rate_file(insurer: SampleInsurer, providers: list[SampleProvider], as_
         "in_network": [
             _build_item(insurer, billing_code, contracts, random)
             for billing_code, contracts in _group_by_contract(priced_providers).items()
+            if insurer == LARKSPUR or billing_code in COMMON_BILLING_CODES
         ],
     }
 
