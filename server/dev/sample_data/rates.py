@@ -7,7 +7,7 @@ from typing import NamedTuple
 
 from dev.sample_data.fee_schedules import Fee, build_base_schedule, read_fixed_schedules
 from dev.sample_data.files import Json
-from dev.sample_data.insurers import SampleInsurer
+from dev.sample_data.insurers import LARKSPUR, SampleInsurer
 from dev.sample_data.models import SampleProvider
 from forecost.catalog.lookup import list_services, list_services_by_billing_code
 
