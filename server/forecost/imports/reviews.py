@@ -17,7 +17,8 @@ from forecost.imports.dates import detect_day_first, parse_date
 from forecost.providers.models import Review
 
 COLUMNS = ("npi", "stars", "text", "date")
-NPI_PATTERN = re.compile(r"[0-9]{10}")
+# A spreadsheet formats an NPI as a number: 1,234,567,893 or 1234567893.0.
+NPI_PATTERN = re.compile(r"(\d)[,.\s]?(\d{3})[,.\s]?(\d{3})[,.\s]?(\d{3})(?:[.,]0+)?")
 STARS_PATTERN = re.compile(r"([1-5])(?:[.,]0+)?")
 
 
@@ -61,10 +62,16 @@ def read_reviews(path: Path, discards: Counter[str]) -> Iterator[ReviewRecord]:
 def _parse_review(
     cells: Mapping[str, str], parse_review_date: Callable[[str], date]
 ) -> ReviewRecord:
-    if not NPI_PATTERN.fullmatch(cells["npi"]):
+    npi = NPI_PATTERN.fullmatch(cells["npi"])
+    if npi is None:
         raise ValueError(f"npi {cells['npi']!r} is not ten digits. Format the column as text.")
     stars = STARS_PATTERN.fullmatch(cells["stars"])
     if stars is None:
         raise ValueError(f"stars {cells['stars']!r} is not a whole number from 1 to 5.")
     text = " ".join(cells["text"].replace("\x00", "").split())
-    return ReviewRecord(int(cells["npi"]), int(stars[1]), text, parse_review_date(cells["date"]))
+    return ReviewRecord(
+        npi=int("".join(npi.groups())),
+        stars=int(stars[1]),
+        text=text,
+        date=parse_review_date(cells["date"]),
+    )

@@ -38,6 +38,13 @@ def test_date_spellings_give_the_same_date(write_reviews, text):
     assert review.date == date(2026, 3, 14)
 
 
+@pytest.mark.parametrize("text", ["1234567893.0", '"1,234,567,893"'])
+def test_npi_formatted_as_a_number_is_read(write_reviews, text):
+    [review] = read_reviews(write_reviews(f"{text},5,Kind,2026-03-14"), Counter())
+
+    assert review.npi == 1234567893
+
+
 def test_other_rows_decide_the_order_of_day_and_month(write_reviews):
     path = write_reviews("1234567893,5,Kind,01/02/2026", "1234567893,4,Quick,25/02/2026")
 

@@ -77,7 +77,7 @@ def _read_plan_rows(
 
 
 def _parse_year(path: Path, row: CsvRow) -> int:
-    text = row.cells["BusinessYear"]
+    text = row.cells["BusinessYear"].removesuffix(".0")
     if not (text.isdecimal() and len(text) == 4):
         raise SourceError(
             path, f"Line {row.line_number}: BusinessYear {text!r} is not a four-digit year."
