@@ -3,8 +3,8 @@
 Every identifier in these statements consists of a table's name, an integer and a hex suffix.
 """
 
-import time
 from secrets import token_hex
+from time import sleep
 
 from psycopg.errors import LockNotAvailable
 from sqlalchemy import CheckConstraint, Column, Connection, Index, MetaData, Table, text
@@ -62,7 +62,7 @@ def swap_partitions(connection: Connection, staging_tables: StagingTables, netwo
         except OperationalError as error:
             if not isinstance(error.orig, LockNotAvailable) or attempt == MAXIMUM_SWAP_ATTEMPTS:
                 raise
-            time.sleep(SWAP_RETRY_DELAY_SECONDS)
+            sleep(SWAP_RETRY_DELAY_SECONDS)
 
 
 def vacuum_partitions(network_id: int) -> None:
