@@ -142,6 +142,8 @@ def _report_request_errors(url: str) -> Iterator[None]:
         yield
     except HostNotAllowedError as error:
         raise UrlNotAllowedError(name, str(error)) from None
+    except exceptions.InvalidHeader:
+        raise SourceError(name, "the request or response has an invalid header") from None
     except ValueError:
         raise UrlNotAllowedError(name, "the location is not a valid HTTP or HTTPS URL") from None
     except exceptions.RequestException as error:

@@ -9,7 +9,7 @@ import zlib
 from collections.abc import Iterator
 from contextlib import ExitStack, contextmanager
 from pathlib import Path
-from typing import IO
+from typing import IO, Any
 
 from isal import igzip, isal_zlib
 
@@ -42,8 +42,9 @@ _CONTAINER_BY_MAGIC_BYTES = {
 }
 _TAR_MAGIC_BYTES = (b"ustar\x00", b"ustar  \x00")
 _TAR_MAGIC_OFFSET = 257
-_DECOMPRESSION_ERRORS = (
+_DECOMPRESSION_ERRORS: tuple[Any, ...] = (
     EOFError,
+    ValueError,
     igzip.BadGzipFile,
     isal_zlib.error,
     lzma.LZMAError,
@@ -102,14 +103,23 @@ def _detect_container(file: IO[bytes]) -> str | None:
 
 
 def _decompress_file(name: str, file: IO[bytes], container: str) -> Iterator[bytes]:
-    if container not in ("gzip", "ZIP"):
-        raise SourceError(name, f"the {container} format is not supported; use gzip or ZIP")
     try:
-        with igzip.open(file) if container == "gzip" else _open_zip_member(name, file) as stream:
+        with _open_container(name, file, container) as stream:
             while chunk := stream.read(CHUNK_BYTES):
                 yield chunk
     except _DECOMPRESSION_ERRORS as error:
         raise SourceError(name, f"the {container} data is truncated or corrupt: {error}") from error
+    except RuntimeError as error:
+        # A ZIP member is encrypted, or uses a method that zipfile lacks, such as Deflate64.
+        raise SourceError(name, f"the {container} data cannot be read: {error}") from error
+
+
+def _open_container(name: str, file: IO[bytes], container: str) -> IO[bytes] | igzip.IGzipFile:
+    if container == "gzip":
+        return igzip.IGzipFile(fileobj=file, mode="rb")  # type: ignore[no-untyped-call]
+    if container == "ZIP":
+        return _open_zip_member(name, file)
+    raise SourceError(name, f"the {container} format is not supported; use gzip or ZIP")
 
 
 def _open_zip_member(name: str, file: IO[bytes]) -> IO[bytes]:
@@ -121,8 +131,4 @@ def _open_zip_member(name: str, file: IO[bytes]) -> IO[bytes]:
     ]
     if len(member_names) != 1:
         raise SourceError(name, f"the ZIP archive holds {len(member_names)} files; expected 1")
-    try:
-        return archive.open(member_names[0])
-    except RuntimeError as error:
-        # The member is encrypted, or uses a method that zipfile lacks, such as Deflate64.
-        raise SourceError(name, f"the ZIP archive cannot be read: {error}") from error
+    return archive.open(member_names[0])

@@ -109,6 +109,14 @@ def test_allowed_host_as_user_information_does_not_allow_another(httpserver, oth
     assert other_server.log == []
 
 
+def test_host_pattern_allows_a_matching_host(other_server):
+    downloader = Downloader([f"*.0.0.1:{other_server.port}"])
+
+    content = download_content(downloader, f"http://127.0.0.1:{other_server.port}/file")
+
+    assert content == b"other content"
+
+
 def test_redirect_loop_is_refused(httpserver):
     httpserver.expect_request("/file").respond_with_response(redirect("/file"))
 

@@ -1,29 +1,30 @@
-"""Normalizes the spellings that insurers use. Few distinct values occur, so results are cached."""
+"""Normalizes the spellings that insurers use."""
 
 from datetime import date
 from functools import lru_cache
 
 from forecost.imports.dates import parse_date
-from forecost.imports.rates.file_schema import CodeList
 
-CACHE_SIZE = 65_536
 BILLING_CODE_LENGTH = 5
 # As a billing code it means every code, and as a service code every place of service.
 WILDCARD_CODE = "CSTM-00"
 
+CodeList = tuple[str | int | None, ...] | str | None
 
-@lru_cache(CACHE_SIZE)
+
+@lru_cache
 def normalize_keyword(keyword: str | None) -> str:
     return (keyword or "").strip().lower()
 
 
+@lru_cache(maxsize=65_536)
 def normalize_billing_code(code: str | int | None) -> str:
     if isinstance(code, int):
         return str(code).zfill(BILLING_CODE_LENGTH)
     return (code or "").strip().upper()
 
 
-@lru_cache(CACHE_SIZE)
+@lru_cache
 def normalize_code_list(codes: CodeList) -> frozenset[str]:
     """Return modifiers or places of service without blanks, padded to two characters."""
     values = codes.split(",") if isinstance(codes, str) else codes or ()
@@ -31,7 +32,7 @@ def normalize_code_list(codes: CodeList) -> frozenset[str]:
     return frozenset(text.zfill(2) for text in texts if text)
 
 
-@lru_cache(CACHE_SIZE)
+@lru_cache
 def normalize_date(text: str | None) -> date | None:
     """Parse an ISO date, a US date or a timestamp. Return None for any other text."""
     try:

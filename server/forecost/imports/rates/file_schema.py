@@ -9,11 +9,12 @@ from decimal import Decimal
 
 from msgspec import UNSET, Raw, Struct, UnsetType, field
 
+from forecost.imports.rates.field_values import CodeList, normalize_billing_code, normalize_keyword
+
 JSON_NULL = Raw(b"null")
 
 # Some files have fractional ids, such as 690.64470.
 GroupId = int | Decimal
-CodeList = tuple[str | int | None, ...] | str | None
 
 
 class ProviderGroup(Struct, gc=False):
@@ -31,7 +32,7 @@ class RemoteProviderReference(Struct):
     provider_groups: list[ProviderGroup] | None
 
 
-class NegotiatedPrice(Struct, gc=False):
+class NegotiatedPrice(Struct, frozen=True, gc=False):
     negotiated_type: str | None = None
     negotiated_rate: float | str | None = None
     billing_class: str | None = None
@@ -52,6 +53,12 @@ class InNetworkItem(Struct, gc=False):
     billing_code_type: str | None = None
     billing_code: str | int | None = None
     negotiated_rates: Raw = JSON_NULL
+
+    def __post_init__(self) -> None:
+        # These functions return cached strings, which a file's millions of items then share.
+        self.negotiation_arrangement = normalize_keyword(self.negotiation_arrangement)
+        self.billing_code_type = normalize_keyword(self.billing_code_type)
+        self.billing_code = normalize_billing_code(self.billing_code)
 
 
 class ReportingPlan(Struct, gc=False):

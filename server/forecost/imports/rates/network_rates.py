@@ -72,10 +72,8 @@ class NetworkRates:
             if not (contracts := reader.read_contracts(billing_code, pricing_type, self._discards)):
                 continue
             for service in services:
-                results = ServicePricer(service, contracts, providers).price_providers(
-                    self._discards
-                )
-                for result in results:
+                pricer = ServicePricer(service, contracts, providers)
+                for result in pricer.price_providers(self._discards):
                     yield service, result
 
     def _read_configured_source(self, source: Source, plan_ids: Collection[str]) -> None:

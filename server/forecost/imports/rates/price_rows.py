@@ -1,7 +1,9 @@
 """The pricing rule's filter: which published prices are usable."""
 
 from datetime import date
-from typing import NamedTuple
+from functools import lru_cache
+
+from msgspec import Struct, structs
 
 from forecost.catalog.models import PricingType
 from forecost.imports.rates.field_values import (
@@ -36,28 +38,44 @@ DOLLAR_BOUNDS = {
     PricingType.OTHER: (1, 25_000),
 }
 INTERPRETATION_MINIMUM_DIVISOR = 5
+TERMS_CACHE_SIZE = 4096
 
 DiscardReason = str
 
 
-class PriceRow(NamedTuple):
-    microdollars: int
+class PriceRow(Struct, frozen=True, gc=False):
     type_rank: int
     billing_class: str
     modifier: str
     places_of_service: frozenset[str]
     is_inpatient: bool
+    microdollars: int = 0
 
 
 def parse_price(
     price: NegotiatedPrice, arrangement: str, pricing_type: PricingType, file_date: date | None
 ) -> PriceRow | DiscardReason:
     """Return `price` as a row, or the reason for discarding it."""
+    terms = _parse_terms(structs.replace(price, negotiated_rate=None), arrangement, file_date)
+    if isinstance(terms, DiscardReason):
+        return terms
+    dollars = _parse_amount(price.negotiated_rate)
+    if dollars is None:
+        return "price: amount is not a number"
+    if not _is_plausible(dollars, pricing_type, terms.modifier):
+        return "price: amount outside the plausible bounds"
+    return structs.replace(terms, microdollars=round(dollars * MICRODOLLARS_PER_DOLLAR))
+
+
+@lru_cache(TERMS_CACHE_SIZE)
+def _parse_terms(
+    price: NegotiatedPrice, arrangement: str, file_date: date | None
+) -> PriceRow | DiscardReason:
+    """Parse every field but the amount. A file has few combinations of them."""
     negotiated_type = normalize_keyword(price.negotiated_type)
     billing_class = BUNDLE if arrangement == BUNDLE else normalize_keyword(price.billing_class)
     modifier = "".join(normalize_code_list(price.billing_code_modifier))
     expiration_date = normalize_date(price.expiration_date)
-    dollars = _parse_amount(price.negotiated_rate)
 
     if arrangement == "capitation":
         return "price: capitation"
@@ -71,17 +89,12 @@ def parse_price(
         return "price: modifier other than 26 or TC"
     if expiration_date and file_date and expiration_date < file_date:
         return "price: expired"
-    if dollars is None:
-        return "price: amount is not a number"
-    if not _is_plausible(dollars, pricing_type, modifier):
-        return "price: amount outside the plausible bounds"
     return PriceRow(
-        round(dollars * MICRODOLLARS_PER_DOLLAR),
-        RANK_BY_NEGOTIATED_TYPE[negotiated_type],
-        billing_class,
-        modifier,
-        normalize_code_list(price.service_code),
-        normalize_keyword(price.setting) == "inpatient",
+        type_rank=RANK_BY_NEGOTIATED_TYPE[negotiated_type],
+        billing_class=billing_class,
+        modifier=modifier,
+        places_of_service=normalize_code_list(price.service_code),
+        is_inpatient=normalize_keyword(price.setting) == "inpatient",
     )
 
 

@@ -5,6 +5,7 @@ from array import array
 from collections.abc import Iterable
 
 import numpy as np
+from numpy.typing import NDArray
 
 from forecost.imports.rates.eligibility import ProviderKind, classify_provider
 from forecost.imports.rates.provider_groups import PackedNpis
@@ -40,6 +41,6 @@ class ProviderTable:
         counts = ends - self._sorted_npis.searchsorted(npis, "left")
         # Concatenates range(end - count, end) of each NPI.
         offsets = (ends - counts.cumsum()).repeat(counts)
-        indexes = self._indexes_by_npi[offsets + np.arange(len(offsets))]
+        indexes: NDArray[np.int32] = self._indexes_by_npi[offsets + np.arange(len(offsets))]
         indexes.sort()
         return indexes.tobytes()

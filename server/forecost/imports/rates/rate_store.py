@@ -4,6 +4,7 @@ Each file can be deleted once it is added, so scratch space holds one whole file
 """
 
 import mmap
+import pickle
 from collections import Counter, defaultdict
 from collections.abc import Collection, Iterable
 from datetime import date
@@ -14,19 +15,12 @@ import msgspec
 from forecost.clients.downloads import Downloader, Source, describe_source
 from forecost.clients.scratch_files import report_file_errors
 from forecost.imports.json_files import report_json_errors
-from forecost.imports.rates.field_values import (
-    WILDCARD_CODE,
-    normalize_billing_code,
-    normalize_date,
-    normalize_keyword,
-)
+from forecost.imports.rates.field_values import WILDCARD_CODE, normalize_date
 from forecost.imports.rates.file_schema import GroupId, InNetworkItem, RateDocument
 from forecost.imports.rates.provider_groups import PackedNpis, resolve_references
 
 SUPPORTED_CODE_TYPES = ("cpt", "hcpcs")
 OTHER_CODE_REASON = "billing code: not in the catalog"
-
-_REFERENCES_DECODER = msgspec.msgpack.Decoder(dict[GroupId, PackedNpis])
 
 
 class StoredFile(NamedTuple):
@@ -54,13 +48,13 @@ class RateStore:
     def add_file(
         self, source: Source, document: RateDocument, downloader: Downloader, discards: Counter[str]
     ) -> None:
-        selected_rates = self._select_rates(document.in_network or [], discards)
-        if not selected_rates:
-            return
         with report_json_errors(source):
+            selected_rates = self._select_rates(document.in_network or [], discards)
+            if not selected_rates:
+                return
             npis = resolve_references(document.provider_references or [], downloader, discards)
         with report_file_errors(describe_source(source)):
-            references_range = self._append_chunks([msgspec.msgpack.encode(npis)])
+            references_range = self._append_chunks([pickle.dumps(npis)])
             file = StoredFile(source, normalize_date(document.last_updated_on), references_range)
             self.files.append(file)
             for (code, arrangement), arrays in selected_rates.items():
@@ -68,7 +62,8 @@ class RateStore:
                 self.rates_by_code[code].append(StoredRates(file, arrangement, byte_range))
 
     def read_references(self, file: StoredFile) -> dict[GroupId, PackedNpis]:
-        return _REFERENCES_DECODER.decode(self.map_range(file.references_range))
+        npis: dict[GroupId, PackedNpis] = pickle.loads(self.map_range(file.references_range))
+        return npis
 
     def map_range(self, byte_range: range) -> memoryview:
         content = mmap.mmap(self._scratch_file.fileno(), 0, access=mmap.ACCESS_READ)
@@ -79,16 +74,17 @@ class RateStore:
     ) -> dict[tuple[str, str], list[msgspec.Raw]]:
         selected_rates = defaultdict(list)
         for item in items:
-            code = normalize_billing_code(item.billing_code)
+            code = str(item.billing_code)
             if code == WILDCARD_CODE:
                 discards[f"billing code: {WILDCARD_CODE}"] += 1
             elif code not in self._billing_codes:
                 discards[OTHER_CODE_REASON] += 1
-            elif normalize_keyword(item.billing_code_type) not in SUPPORTED_CODE_TYPES:
+            elif item.billing_code_type not in SUPPORTED_CODE_TYPES:
                 discards["billing code: type other than CPT or HCPCS"] += 1
             else:
-                arrangement = normalize_keyword(item.negotiation_arrangement)
-                selected_rates[code, arrangement].append(item.negotiated_rates)
+                selected_rates[code, str(item.negotiation_arrangement)].append(
+                    item.negotiated_rates
+                )
         return selected_rates
 
     def _append_chunks(self, chunks: Iterable[bytes]) -> range:

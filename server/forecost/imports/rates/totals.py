@@ -118,7 +118,7 @@ def _build_imaging_bill(rows: Sequence[PriceRow], place_of_service: str) -> Bill
 def _build_surgery_bill(
     rows: Sequence[PriceRow], first_class: str, second_class: str, place_of_service: str
 ) -> Bill | None:
-    """A row of both classes stands for the first fee that has no row of its own class."""
+    """A row of both classes is the first fee if no other row is, and otherwise the second."""
     first = Component(first_class, NO_MODIFIER, place_of_service)
     second = Component(second_class, NO_MODIFIER, place_of_service)
     structure = PriceStructure.FACILITY_AND_PHYSICIAN

@@ -29,7 +29,8 @@ def test_references_resolve_before_or_after_the_rates(price_files, key_order):
 
 
 @pytest.mark.parametrize(
-    ("own_id", "other_id"), [(690.6447, 690.6448), (3010000000055, 3010000000056), ("7", "8")]
+    ("own_id", "other_id"),
+    [(690.6447, 690.6448), (3010000000055, 3010000000056), (10**24, 10**24 + 1), ("7", "8")],
 )
 def test_similar_group_ids_stay_distinct(price_files, own_id, other_id):
     item = build_item(

@@ -58,6 +58,13 @@ def test_outage_fails_the_import(price_remote_reference, httpserver):
         price_remote_reference(httpserver.url_for("/group"))
 
 
+def test_outage_with_an_invalid_retry_after_fails_the_import(price_remote_reference, httpserver):
+    httpserver.expect_request("/group").respond_with_data(status=503, headers={"Retry-After": "?"})
+
+    with pytest.raises(SourceError, match="invalid header"):
+        price_remote_reference(httpserver.url_for("/group"))
+
+
 def test_malformed_remote_reference_is_named(price_remote_reference, httpserver):
     httpserver.expect_request("/group").respond_with_data('{"provider_groups": [')
 
