@@ -19,9 +19,7 @@ def write_plan_net_directory(
     resources = [_build_network(insurer.network_id), _build_network(OTHER_NETWORK_ID)]
     for provider in providers:
         network_id = insurer.network_id if insurer.id in provider.insurer_ids else OTHER_NETWORK_ID
-        resources += _build_provider_resources(
-            provider, {"reference": f"Organization/{network_id}"}
-        )
+        resources += build_provider_resources(provider, {"reference": f"Organization/{network_id}"})
 
     resources_by_type = defaultdict(list)
     for resource in resources:
@@ -32,7 +30,7 @@ def write_plan_net_directory(
         write_ndjson(output_directory / f"{resource_type}.ndjson", typed_resources)
 
 
-def _build_provider_resources(provider: SampleProvider, network: Json) -> list[Json]:
+def build_provider_resources(provider: SampleProvider, network: Json) -> list[Json]:
     location = _build_location(provider)
     if provider.person:
         practitioner = _build_practitioner(provider.npi, provider.person)

@@ -61,7 +61,7 @@ def write_sample_data(output_directory: Path, fakes_url: str) -> Path:
     write_csv(output_directory / "benefits.csv", build_benefit_rows(as_of.year))
 
     insurers_file = output_directory / "insurers.toml"
-    entries = [_format_insurer_entry(insurer, fakes_url) for insurer in INSURERS.values()]
+    entries = [format_insurer_entry(insurer, fakes_url) for insurer in INSURERS.values()]
     insurers_file.write_text("\n".join(entries), encoding="utf-8")
     return insurers_file
 
@@ -86,6 +86,6 @@ def _write_network_files(
         write_plan_net_directory(output_directory / "directory", insurer, providers, as_of)
 
 
-def _format_insurer_entry(insurer: SampleInsurer, fakes_url: str) -> str:
+def format_insurer_entry(insurer: SampleInsurer, fakes_url: str) -> str:
     directory = MARKETPLACE_TEMPLATE if insurer.has_marketplace_directory else PLAN_NET_TEMPLATE
     return (INSURER_TEMPLATE + directory).format(insurer=insurer, fakes_url=fakes_url)
