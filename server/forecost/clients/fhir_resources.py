@@ -1,21 +1,45 @@
 """The parts of FHIR R4 resources that linking reads. Insurers omit even required elements."""
 
 import re
-from datetime import date, datetime
+from datetime import UTC, date, datetime
 from decimal import Decimal
+from functools import partial
 from typing import Annotated, Any
 
 from dateutil import parser
-from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, model_validator
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    ValidationError,
+    ValidatorFunctionWrapHandler,
+    WrapValidator,
+    model_validator,
+)
 from pydantic.alias_generators import to_camel
 
 # A FHIR date may be partial: a period that ends in "2027-06" includes June 30.
-StartDate = Annotated[
-    date, BeforeValidator(lambda value: parser.parse(str(value), default=datetime.min).date())  # noqa: DTZ901
-]
-EndDate = Annotated[
-    date, BeforeValidator(lambda value: parser.parse(str(value), default=datetime.max).date())  # noqa: DTZ901
-]
+FIRST_DAY_OF_YEAR = datetime(1, 1, 1, tzinfo=UTC)
+LAST_DAY_OF_YEAR = datetime(1, 12, 31, tzinfo=UTC)
+
+
+def _parse_date(value: object, default: datetime) -> date:
+    return parser.parse(str(value), default=default).date()
+
+
+def _discard_invalid_value(value: object, validate: ValidatorFunctionWrapHandler) -> object:
+    try:
+        return validate(value)
+    except ValidationError:
+        return None
+
+
+NoneIfInvalid = WrapValidator(_discard_invalid_value)
+StartDate = Annotated[date, BeforeValidator(partial(_parse_date, default=FIRST_DAY_OF_YEAR))]
+EndDate = Annotated[date, BeforeValidator(partial(_parse_date, default=LAST_DAY_OF_YEAR))]
+Dollars = Annotated[Decimal, Field(gt=-1e9, lt=1e9), AfterValidator(lambda value: round(value, 2))]
 
 
 class FhirModel(BaseModel):
@@ -93,7 +117,7 @@ class Coverage(Resource):
 
 
 class Amount(FhirModel):
-    value: Decimal | None = None
+    value: Dollars | None = None
 
 
 class Adjudication(FhirModel):
@@ -124,7 +148,7 @@ class ExplanationOfBenefit(Resource):
     type: CodeableConcept = CodeableConcept()
     identifier: tuple[Identifier, ...] = ()
     patient: Reference = Reference()
-    created: StartDate | None = None
+    created: Annotated[StartDate | None, NoneIfInvalid] = None
     billable_period: Period = Period()
     related: tuple[RelatedClaim, ...] = ()
     insurance: tuple[ClaimInsurance, ...] = ()

@@ -4,11 +4,13 @@ from collections.abc import Callable
 from dataclasses import dataclass, field
 from datetime import UTC, datetime
 from functools import partial
+from typing import Annotated
 
 from authlib.integrations.base_client import OAuthError
 from authlib.integrations.requests_client import OAuth2Session
 from pydantic import BaseModel, ConfigDict, Field
 
+from forecost.clients.fhir_resources import NoneIfInvalid
 from forecost.clients.insurer_http import (
     Deadline,
     GrantRejectedError,
@@ -27,7 +29,8 @@ class Grant(BaseModel):
     refresh_token: str | None = Field(default=None, repr=False)
     patient: str | None = Field(default=None, repr=False)
     expires_at: datetime | None = None
-    access_grant_expiration: datetime | None = None
+    # Medicare's extension, which is blank for a grant without an expiry.
+    access_grant_expiration: Annotated[datetime | None, NoneIfInvalid] = None
 
     @property
     def is_access_token_expired(self) -> bool:

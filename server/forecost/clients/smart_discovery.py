@@ -9,12 +9,7 @@ from cachetools import TTLCache, cached
 from pydantic import BaseModel
 
 from forecost.clients.fhir_resources import FhirModel
-from forecost.clients.insurer_http import (
-    Deadline,
-    InsurerStatusError,
-    InsurerUnavailableError,
-    parse_response,
-)
+from forecost.clients.insurer_http import Deadline, InsurerUnavailableError, parse_response
 
 CACHE_SECONDS = 3600
 OAUTH_URIS_URL = "http://fhir-registry.smarthealthit.org/StructureDefinition/oauth-uris"
@@ -48,10 +43,10 @@ class CapabilityStatement(FhirModel):
 def discover_endpoints(base_url: str, deadline: Deadline, /) -> SmartConfiguration:
     """Return the absolute endpoint URLs of the FHIR server at `base_url`."""
     directory_url = f"{base_url.rstrip('/')}/"
+    response = _fetch_document(f"{directory_url}.well-known/smart-configuration", deadline)
     try:
-        response = _fetch_document(f"{directory_url}.well-known/smart-configuration", deadline)
         configuration = parse_response(response, SmartConfiguration)
-    except InsurerStatusError:
+    except InsurerUnavailableError:
         response = _fetch_document(f"{directory_url}metadata", deadline)
         configuration = _read_legacy_configuration(parse_response(response, CapabilityStatement))
     endpoints = configuration.model_dump(exclude_none=True)

@@ -1,3 +1,1 @@
-from tests.support.linking_fixtures import add_plan, enqueued_tasks, events, network
-
-__all__ = ["add_plan", "enqueued_tasks", "events", "network"]
+from tests.support.linking_fixtures import *  # noqa: F403
