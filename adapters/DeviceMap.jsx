@@ -27,10 +27,16 @@ function createMapStyle(colors) {
 }
 
 /**
- * A Google map of `markers`, each `{ id, lat, lng, label, anchor, content, isSelected }`.
+ * A Google map of `markers`, each `{ id, lat, lng, label, anchor, content, zIndex }`.
  * It accepts gestures only with `onSelectMarker`. `bottomInset` is the height that an overlay covers.
  */
-export function DeviceMap({ initialRegion, markers, onSelectMarker, bottomInset = 0 }) {
+export function DeviceMap({
+	initialRegion,
+	markers,
+	onSelectMarker,
+	onChangeRegion,
+	bottomInset = 0,
+}) {
 	const colors = useThemeColors();
 	const isDark = useIsDark();
 
@@ -42,6 +48,7 @@ export function DeviceMap({ initialRegion, markers, onSelectMarker, bottomInset 
 			customMapStyle={createMapStyle(colors)}
 			initialRegion={initialRegion}
 			mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
+			onRegionChangeComplete={(region) => onChangeRegion?.(region)}
 			moveOnMarkerPress={false}
 			pitchEnabled={false}
 			rotateEnabled={false}
@@ -49,7 +56,7 @@ export function DeviceMap({ initialRegion, markers, onSelectMarker, bottomInset 
 		>
 			{markers.map((marker) => (
 				<BitmapMarker
-					key={[marker.id, marker.label, marker.isSelected, isDark].join()}
+					key={[marker.id, marker.label, marker.zIndex, isDark].join()}
 					marker={marker}
 					onPress={() => onSelectMarker?.(marker.id)}
 				/>
@@ -59,7 +66,7 @@ export function DeviceMap({ initialRegion, markers, onSelectMarker, bottomInset 
 }
 
 // Google Maps redraws a tracked marker on every frame. This one is tracked only while it first
-// renders, so its key must change whenever its appearance does.
+// renders, so a marker whose content changes must also change its label or zIndex.
 function BitmapMarker({ marker, onPress }) {
 	const [isRendering, setIsRendering] = useState(true);
 
@@ -73,7 +80,7 @@ function BitmapMarker({ marker, onPress }) {
 			accessibilityLabel={marker.label}
 			coordinate={{ latitude: marker.lat, longitude: marker.lng }}
 			anchor={marker.anchor}
-			zIndex={marker.isSelected ? 1 : 0}
+			zIndex={marker.zIndex}
 			tracksViewChanges={isRendering}
 			onPress={onPress}
 		>

@@ -1,5 +1,5 @@
 const MIN_SPAN_DEGREES = 0.012;
-const PADDING_FACTOR = 1.4;
+const PADDING_FACTOR = 1.3;
 
 function getExtent(values) {
 	const min = Math.min(...values);
@@ -23,4 +23,9 @@ export function getRegion(points) {
 		latitudeDelta: latitudes.span,
 		longitudeDelta: longitudes.span,
 	};
+}
+
+/** Returns the length of a degree of longitude at `latitude`, relative to a degree of latitude. */
+export function getLongitudeRatio(latitude) {
+	return Math.cos((latitude * Math.PI) / 180);
 }

@@ -30,3 +30,18 @@ export function PricePin({ label, isSelected = false, isLowPrice = false }) {
 		</View>
 	);
 }
+
+/** Replaces a PricePin that has no room for its label at the current zoom. */
+export function DotPin({ isLowPrice }) {
+	return (
+		<View className="p-2">
+			<View
+				style={PIN_SHADOW}
+				className={cn(
+					'h-3 w-3 rounded-full border-2 border-raised',
+					isLowPrice ? 'bg-success' : 'bg-muted-foreground',
+				)}
+			/>
+		</View>
+	);
+}

@@ -1,16 +1,16 @@
 import { selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { PinCards } from '@/components/map/PinCards';
-import { PricePin } from '@/components/map/PricePin';
+import { DotPin, PricePin } from '@/components/map/PricePin';
 import { Button } from '@/components/ui/button';
 import { StaleBadge } from '@/components/ui/stale-badge';
 import { showToast } from '@/components/ui/toast';
 import { PIN_SHADOW } from '@/constants/shadows';
 import { useAdapters } from '@/context/AdaptersContext';
 import { formatNumber, joinDetails } from '@/lib/format';
-import { buildPins } from '@/lib/mapPins';
+import { buildPins, selectLabelledPins } from '@/lib/mapPins';
 import { getRegion } from '@/lib/mapRegion';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -26,27 +26,38 @@ function buildOriginMarker({ lat, lng, locationLabel }) {
 	return { id: 'origin', lat, lng, label: locationLabel, anchor: CENTER_ANCHOR, content };
 }
 
-function buildPinMarker({ id, lat, lng, rows, label, isLowPrice }, isSelected) {
-	return {
+function buildPinMarker({ id, lat, lng, rows, label, isLowPrice }, { isSelected, isLabelled }) {
+	const marker = {
 		id,
 		lat,
 		lng,
-		isSelected,
 		label: `Map pin: ${label}, ${rows[0].street}`,
 		anchor: CENTER_ANCHOR,
-		content: <PricePin label={label} isSelected={isSelected} isLowPrice={isLowPrice} />,
 	};
+
+	if (!isLabelled) {
+		return { ...marker, zIndex: 1, content: <DotPin isLowPrice={isLowPrice} /> };
+	}
+	const content = <PricePin label={label} isSelected={isSelected} isLowPrice={isLowPrice} />;
+	return { ...marker, zIndex: isSelected ? 3 : 2, content };
 }
 
 export function ResultsMap({ search, results, bottomInset, renderCard }) {
 	const { Map } = useAdapters();
+	const { width } = useWindowDimensions();
+	const pins = buildPins(results.rows, search.kind);
+	const [initialRegion] = useState(() => getRegion([search, ...pins]));
+	const [region, setRegion] = useState(initialRegion);
 	const [selectedId, setSelectedId] = useState(null);
-	const pins = buildPins(results.rows);
+
 	const selectedPin = pins.find(({ id }) => id === selectedId) ?? pins[0];
-	const markers = [
-		buildOriginMarker(search),
-		...pins.map((pin) => buildPinMarker(pin, pin === selectedPin)),
-	];
+	const labelledPins = selectLabelledPins([selectedPin, ...pins], region, width);
+	const pinMarkers = pins.map((pin) =>
+		buildPinMarker(pin, {
+			isSelected: pin === selectedPin,
+			isLabelled: labelledPins.includes(pin),
+		}),
+	);
 
 	function selectMarker(id) {
 		if (id !== 'origin') {
@@ -58,9 +69,10 @@ export function ResultsMap({ search, results, bottomInset, renderCard }) {
 	return (
 		<View className="flex-1">
 			<Map
-				initialRegion={getRegion(markers)}
-				markers={markers}
+				initialRegion={initialRegion}
+				markers={[buildOriginMarker(search), ...pinMarkers]}
 				bottomInset={CARD_AREA_HEIGHT + bottomInset}
+				onChangeRegion={setRegion}
 				onSelectMarker={selectMarker}
 			/>
 			<View className="absolute top-3 items-center gap-2 self-center">
