@@ -9,7 +9,7 @@ import { SectionHeading } from '@/components/ui/section-heading';
 import { getItemSubject, getNextRadius } from '@/lib/searches';
 import { getSearchEntryHref } from '@/lib/searchRoutes';
 
-const OUT_OF_NETWORK_NOTE = 'This provider may be out of your network.';
+const OUT_OF_NETWORK_NOTE = 'This provider may be out of network.';
 
 function buildMessage(search, advice) {
 	return search.kind === 'doctor' ? `${OUT_OF_NETWORK_NOTE} ${advice}` : advice;
@@ -24,8 +24,8 @@ export function EmptyResults({ search, summary, hasFilters, onClearFilters, ...r
 		return (
 			<EmptyState
 				icon="options-outline"
-				title="No providers match your filters."
-				message="Remove a filter or two, or clear them all."
+				title="No providers match"
+				message="Try fewer filters, or clear them all."
 			>
 				<Button label="Clear filters" onPress={onClearFilters} />
 			</EmptyState>
