@@ -4,7 +4,7 @@ const path = require('node:path');
 const { createMemberClient, linkMember } = require('../testMembers');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
-const LAYOUT_DELAY_MS = 200;
+const LAYOUT_DELAY_MS = 150;
 const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
 const LARGE_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
 
@@ -19,6 +19,8 @@ class PreviewApp {
 		const urls = { apiUrl: process.env.E2E_API_URL, fakesUrl: process.env.E2E_FAKES_URL };
 		const previewOptions = { ...urls, subject: randomUUID(), ...options };
 		await this.page.addInitScript((value) => (window.previewOptions = value), previewOptions);
+		// Without Metro's sockets, saving a file does not refresh a running scenario.
+		await this.page.routeWebSocket(/\/(hot|message)\b/, () => {});
 		this.devTools = await this.page.context().newCDPSession(this.page);
 		await this.#emulatePhone(LARGE_PHONE);
 		await this.page.goto('/');
@@ -63,8 +65,12 @@ class PreviewApp {
 		await this.page.keyboard.press('Enter');
 	}
 
+	/** Changes only what the page is told, so that images that a phone would bundle still load. */
 	async setOffline(isOffline) {
-		await this.page.context().setOffline(isOffline);
+		await this.page.evaluate((value) => {
+			Object.defineProperty(navigator, 'onLine', { value, configurable: true });
+			window.dispatchEvent(new Event(value ? 'online' : 'offline'));
+		}, !isOffline);
 	}
 
 	/** Leaves API requests whose path matches `pattern` unanswered, until the app times out. */
@@ -84,17 +90,25 @@ class PreviewApp {
 
 	/** Saves the current state at both sizes, dark and light. `scrollTo` is a text to bring into view. */
 	async capture(name, { scrollTo } = {}) {
+		await this.#waitForLayout();
 		// The order leaves the page large and light, as it started.
-		for (const phone of [SMALL_PHONE, LARGE_PHONE]) {
-			await this.#emulatePhone(phone);
-			for (const colorScheme of ['dark', 'light']) {
-				await this.page.emulateMedia({ colorScheme });
+		for (const colorScheme of ['dark', 'light']) {
+			await this.page.emulateMedia({ colorScheme });
+			// Chromium drops the change event if a render reads the scheme before the next frame.
+			await this.#waitForLayout();
+			for (const phone of [SMALL_PHONE, LARGE_PHONE]) {
+				await this.#emulatePhone(phone);
+				await this.#waitForLayout();
 				await this.#scrollToText(scrollTo);
-				await this.page.waitForTimeout(LAYOUT_DELAY_MS);
 				const fileName = `${name}.${phone.width}-${colorScheme}.png`;
 				await this.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
 			}
 		}
+	}
+
+	async #waitForLayout() {
+		await this.page.evaluate(() => new Promise(requestAnimationFrame));
+		await this.page.waitForTimeout(LAYOUT_DELAY_MS);
 	}
 
 	async #scrollToText(text) {
