@@ -34,6 +34,7 @@ module.exports = {
 			'4xl': ['38px', { lineHeight: '44px', letterSpacing: '-1.2px' }],
 			'5xl': ['42px', { lineHeight: '50px', letterSpacing: '-1.2px' }],
 		},
+		screens: { narrow: { max: '374px' } },
 		extend: {
 			borderRadius: { md: '7px', lg: '10px', xl: '14px', '2xl': '22px' },
 			fontFamily: {

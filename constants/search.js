@@ -1,3 +1,7 @@
+export const DEBOUNCE_MS = 300;
+export const MIN_TERM_LENGTH = 2;
+export const MAX_TERM_LENGTH = 80;
+
 export const RADII_MILES = [5, 10, 25, 50];
 export const DEFAULT_RADIUS_MILES = 25;
 

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
+import { DEBOUNCE_MS } from '@/constants/search';
 import { termSchema } from '@/schemas/search';
-
-const DEBOUNCE_MS = 300;
 
 /**
  * Returns `[term, setText]`. The term follows the text once typing pauses, so a keystroke does not

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { RADII_MILES, SEARCH_KINDS, SERVICE_CATEGORIES } from '@/constants/search';
+import {
+	MAX_TERM_LENGTH,
+	MIN_TERM_LENGTH,
+	RADII_MILES,
+	SEARCH_KINDS,
+	SERVICE_CATEGORIES,
+} from '@/constants/search';
 
 // These schemas also read route parameters, which are strings, with '' in place of null.
 const optionalText = z
@@ -16,8 +22,8 @@ export const termSchema = z
 	.string()
 	.trim()
 	.overwrite((text) => text.replace(/\s+/g, ' '))
-	.min(2, 'Type at least 2 characters.')
-	.max(80, 'Use 80 characters or fewer.');
+	.min(MIN_TERM_LENGTH, `Type at least ${MIN_TERM_LENGTH} characters.`)
+	.max(MAX_TERM_LENGTH, `Use ${MAX_TERM_LENGTH} characters or fewer.`);
 
 export const searchFormSchema = z.object({ term: termSchema });
 

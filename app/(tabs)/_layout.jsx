@@ -1,8 +1,11 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HapticTab } from '@/components/ui/haptic-tab';
 import { Icon } from '@/components/ui/icon';
 import { useThemeColors } from '@/hooks/useThemeColors';
+
+const TAB_BAR_HEIGHT = 54;
 
 const TABS = [
 	{ name: 'index', title: 'Home', icon: 'search' },
@@ -22,6 +25,7 @@ function TabIcon({ icon, isFocused }) {
 
 export default function TabsLayout() {
 	const colors = useThemeColors();
+	const insets = useSafeAreaInsets();
 
 	return (
 		<Tabs
@@ -29,7 +33,9 @@ export default function TabsLayout() {
 				headerShown: false,
 				tabBarButton: (props) => <HapticTab {...props} />,
 				tabBarInactiveTintColor: colors['muted-foreground'],
+				tabBarAllowFontScaling: false,
 				tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
+				tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
 			}}
 		>
 			{TABS.map(({ name, title, icon }) => (

@@ -8,7 +8,7 @@ import { ESTIMATE_UNAVAILABLE, getCostHeadline } from '@/lib/estimateText';
 import { describeProvider } from '@/lib/providerText';
 
 /** The head of one column of Compare. */
-export function ComparedProvider({ row, hasCost, isLowestCost, onPress }) {
+export function ComparedProvider({ row, hasCost, isCompact, isLowestCost, onPress }) {
 	const headline = getCostHeadline(row);
 
 	return (
@@ -16,21 +16,25 @@ export function ComparedProvider({ row, hasCost, isLowestCost, onPress }) {
 			testID="compared-provider"
 			accessibilityHint={isLowestCost ? 'Your lowest cost' : undefined}
 			className={cn(
-				'flex-1 justify-between gap-2 border-2 px-2 py-2.5',
+				'flex-1 justify-between gap-2 border-2 px-2 py-2.5 narrow:px-1.5',
 				isLowestCost ? 'border-success' : 'border-transparent',
 			)}
 			onPress={onPress}
 		>
-			<Text className="font-semibold text-md">{row.name}</Text>
+			<Text className="font-semibold text-md narrow:text-sm">{row.name}</Text>
 			{headline ? (
 				<View className="items-start">
-					<Text variant="note" className="text-xs">
+					<Text variant="note" className="text-xs narrow:text-[11px]">
 						{headline.label}
 					</Text>
-					<Text variant="amount" className="text-xl tracking-[-0.5px]">
+					<Text variant="amount" className="text-xl tracking-[-0.5px] narrow:text-base">
 						{headline.amount}
 					</Text>
-					<PriceLevelBadge priceLevel={row.priceLevel} className="mt-1.5 px-1.5" />
+					<PriceLevelBadge
+						priceLevel={row.priceLevel}
+						isCompact={isCompact}
+						className="mt-1.5 px-1.5"
+					/>
 				</View>
 			) : (
 				<Text variant="note">{hasCost ? ESTIMATE_UNAVAILABLE : describeProvider(row)}</Text>

@@ -8,7 +8,8 @@ import { useContactProvider } from '@/hooks/useContactProvider';
 import { useOpenProvider } from '@/hooks/useOpenProvider';
 import { compareAttributes, markLowestCosts } from '@/lib/comparison';
 
-const MIN_COLUMN_WIDTH = 114;
+const MIN_COLUMN_WIDTH = 96;
+const COMPACT_COLUMN_WIDTH = 118;
 const MARGINS_WIDTH = 32;
 
 /** One column for each row. It scrolls horizontally where the columns would be too narrow. */
@@ -32,6 +33,7 @@ export function ComparisonTable({ comparison: { search, summary, rows } }) {
 							key={row.id}
 							row={row}
 							hasCost={search.kind === 'service'}
+							isCompact={tableWidth / rows.length < COMPACT_COLUMN_WIDTH * fontScale}
 							isLowestCost={lowestCostFlags[index]}
 							onPress={() => openProvider(row, summary, search)}
 						/>

@@ -22,6 +22,7 @@ export function CostOverview({ summary }) {
 
 function UniformCost({ summary: { costSummary, service } }) {
 	const cost = formatShortMoney(costSummary.typicalCost);
+	const reasons = { ...UNIFORM_REASONS, preventive: service.preventiveCondition };
 	const title =
 		costSummary.providerCount === 1
 			? `You pay ${cost} at the one provider with a price.`
@@ -32,7 +33,7 @@ function UniformCost({ summary: { costSummary, service } }) {
 			tone={costSummary.uniformReason === 'other' ? 'info' : 'success'}
 			icon="pricetag"
 			title={title}
-			message={service.preventiveCondition ?? UNIFORM_REASONS[costSummary.uniformReason]}
+			message={reasons[costSummary.uniformReason]}
 		/>
 	);
 }
@@ -47,9 +48,9 @@ function CostRange({ summary: { costSummary, totalCount } }) {
 			<SavingHeadline saving={saving} />
 			<View accessible aria-label={`From ${lowest} to ${highest}. ${caption}`} className="gap-1.5">
 				<CostHistogram bins={bins} />
-				<View className="flex-row justify-between gap-2">
+				<View className="flex-row items-center justify-between gap-2">
 					<Text className="font-semibold text-sm">{lowest}</Text>
-					<Text variant="note" className="shrink text-center">
+					<Text variant="note" className="shrink text-center narrow:text-xs">
 						{caption}
 					</Text>
 					<Text className="font-semibold text-sm">{highest}</Text>

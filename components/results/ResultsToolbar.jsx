@@ -7,11 +7,12 @@ import { ChipRow } from '@/components/ui/chip-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SORT_LABELS } from '@/constants/search';
 import { useCanSearch } from '@/hooks/useCanSearch';
+import { cn } from '@/lib/cn';
 import { joinDetails } from '@/lib/format';
 import { countActiveFilters, listSortOrders } from '@/lib/searches';
 
-// On a narrower screen the four chips fit only without their icons.
-const MIN_WIDTH_FOR_ICONS = 375;
+// On a narrower screen the four chips fit only with either their icon or their label.
+const MIN_FULL_WIDTH = 390;
 
 export function ResultsToolbar({
 	kind,
@@ -26,8 +27,10 @@ export function ResultsToolbar({
 }) {
 	const [isSortOpen, setIsSortOpen] = useState(false);
 	const [isFiltersOpen, setIsFiltersOpen] = useState(false);
+	const isCompact = useWindowDimensions().width < MIN_FULL_WIDTH;
 	const canSearch = useCanSearch();
 	const filterCount = countActiveFilters(filters);
+	const viewLabel = isMapShown ? 'List' : 'Map';
 	const sortOptions = listSortOrders(kind).map((value) => ({ value, label: SORT_LABELS[value] }));
 
 	function selectSort(nextSort) {
@@ -46,23 +49,24 @@ export function ResultsToolbar({
 				<ToolbarChip
 					label={SORT_LABELS[sort]}
 					aria-label={`Sort: ${SORT_LABELS[sort]}`}
-					icon="swap-vertical"
+					icon={!isCompact && 'swap-vertical'}
 					isSelected={isSortOpen}
 					disabled={!canSearch}
 					onPress={() => setIsSortOpen(!isSortOpen)}
 				/>
 				<ToolbarChip
 					label={joinDetails('Filters', filterCount)}
-					icon="options-outline"
+					icon={!isCompact && filterCount === 0 && 'options-outline'}
 					isSelected={filterCount > 0}
 					disabled={!canSearch}
 					onPress={() => setIsFiltersOpen(true)}
 				/>
 				<ToolbarChip label="Compare" isSelected={isComparing} onPress={onToggleCompare} />
 				<ToolbarChip
-					label={isMapShown ? 'List' : 'Map'}
+					label={!isCompact && viewLabel}
+					aria-label={viewLabel}
 					icon={isMapShown ? 'list' : 'map-outline'}
-					className="ml-auto"
+					className="ml-auto min-w-11 justify-center"
 					onPress={onToggleMap}
 				/>
 			</ChipRow>
@@ -86,8 +90,6 @@ export function ResultsToolbar({
 	);
 }
 
-function ToolbarChip({ icon, ...props }) {
-	const { width } = useWindowDimensions();
-
-	return <Chip icon={width >= MIN_WIDTH_FOR_ICONS ? icon : undefined} {...props} />;
+function ToolbarChip({ className, ...props }) {
+	return <Chip className={cn('px-2.5', className)} {...props} />;
 }

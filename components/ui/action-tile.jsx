@@ -24,7 +24,9 @@ export function ActionTile({ icon, label, labelClassName, ...props }) {
 			{...props}
 		>
 			<Icon name={icon} size={22} color="link" />
-			<Text className={cn('text-center font-semibold text-xs', labelClassName)}>{label}</Text>
+			<Text className={cn('text-center font-semibold text-xs tracking-[-0.2px]', labelClassName)}>
+				{label}
+			</Text>
 		</Card>
 	);
 }

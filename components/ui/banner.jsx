@@ -30,8 +30,10 @@ export function Banner({
 			<View accessible role="alert" className="shrink grow flex-row items-center gap-2.5">
 				<Icon name={icon} size={22} color={iconColor} />
 				<View className="flex-1">
-					{title ? <Text className={cn('font-semibold text-md', text)}>{title}</Text> : null}
-					{message ? <Text className={cn('text-md', text)}>{message}</Text> : null}
+					{title ? (
+						<Text className={cn('font-semibold text-md narrow:text-sm', text)}>{title}</Text>
+					) : null}
+					{message ? <Text className={cn('text-md narrow:text-sm', text)}>{message}</Text> : null}
 				</View>
 			</View>
 			{action}

@@ -38,12 +38,14 @@ export function Chip({
 			{...props}
 		>
 			{icon && <Icon name={icon} size={15} color={iconColor} />}
-			<Text
-				numberOfLines={1}
-				className={cn('shrink font-medium text-md', isSelected && 'text-link')}
-			>
-				{label}
-			</Text>
+			{label && (
+				<Text
+					numberOfLines={1}
+					className={cn('shrink font-medium text-md narrow:text-sm', isSelected && 'text-link')}
+				>
+					{label}
+				</Text>
+			)}
 			{trailingIcon && <Icon name={trailingIcon} size={14} color={iconColor} />}
 		</Pressable>
 	);

@@ -1,16 +1,16 @@
 import { useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
 
-const SELECTED_CHIP_OFFSET = 96;
-
 /** A single choice among `options`, each `{ value, label }`. It scrolls to the selected one. */
 export function ChoiceChips({ options, value, onChange, disabled }) {
 	const rowRef = useRef(null);
+	const { width } = useWindowDimensions();
 
-	function scrollToChip({ nativeEvent: { layout } }) {
-		rowRef.current.scrollTo({ x: Math.max(0, layout.x - SELECTED_CHIP_OFFSET) });
+	function centerChip({ nativeEvent: { layout } }) {
+		rowRef.current.scrollTo({ x: Math.max(0, layout.x + (layout.width - width) / 2) });
 	}
 
 	return (
@@ -22,7 +22,7 @@ export function ChoiceChips({ options, value, onChange, disabled }) {
 					icon={option.value === value ? 'checkmark' : undefined}
 					isSelected={option.value === value}
 					disabled={disabled}
-					onLayout={(event) => option.value === value && scrollToChip(event)}
+					onLayout={(event) => option.value === value && centerChip(event)}
 					onPress={() => onChange(option.value)}
 				/>
 			))}

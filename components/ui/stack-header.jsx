@@ -42,12 +42,12 @@ function HeaderTitle({ title, subtitle, maxWidth }) {
 	return (
 		<View style={{ maxWidth }}>
 			{title ? (
-				<Text variant="rowTitle" role="heading" {...lineProps}>
+				<Text variant="rowTitle" role="heading" className="narrow:text-md" {...lineProps}>
 					{title}
 				</Text>
 			) : null}
 			{subtitle ? (
-				<Text variant="note" {...lineProps}>
+				<Text variant="note" className="narrow:text-xs" {...lineProps}>
 					{subtitle}
 				</Text>
 			) : null}
