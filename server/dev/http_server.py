@@ -7,15 +7,10 @@ from contextlib import contextmanager
 from threading import Thread
 
 from flask import Flask
-from werkzeug.serving import make_server, run_simple
+from werkzeug.serving import make_server
 
 # Werkzeug's access log prints query strings, which hold search terms and coordinates.
 logging.getLogger("werkzeug").setLevel(logging.WARNING)
-
-
-def serve_on_all_interfaces(app: Flask, port: int, use_reloader: bool = False) -> None:
-    """Serve `app` until interrupted, also to a phone on the same network."""
-    run_simple("0.0.0.0", port, app, threaded=True, use_reloader=use_reloader)
 
 
 def find_free_port() -> int:
@@ -25,9 +20,9 @@ def find_free_port() -> int:
 
 
 @contextmanager
-def serve_in_thread(app: Flask, port: int = 0) -> Iterator[int]:
-    """Serve `app` on the loopback interface and yield its port. Port 0 selects a free one."""
-    server = make_server("127.0.0.1", port, app, threaded=True)
+def serve_in_thread(app: Flask, port: int = 0, host: str = "127.0.0.1") -> Iterator[int]:
+    """Serve `app` and yield its port. Port 0 selects a free one."""
+    server = make_server(host, port, app, threaded=True)
     Thread(target=server.serve_forever, daemon=True).start()
     try:
         yield server.port

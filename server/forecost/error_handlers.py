@@ -4,11 +4,12 @@ import logging
 from http import HTTPStatus
 from typing import cast
 
-from flask import Flask, request
+from flask import Flask, current_app, request
 from flask.typing import ResponseReturnValue
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
-from werkzeug.exceptions import HTTPException, NotFound, UnsupportedMediaType
+from sqlalchemy.exc import OperationalError, SQLAlchemyError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from werkzeug.exceptions import BadRequest, HTTPException, NotFound
 
 from forecost.api import ErrorResponse, RequestValidationError
 from forecost.errors import ApiError, InvalidFieldsError
@@ -18,11 +19,12 @@ logger = logging.getLogger(__name__)
 
 def register_error_handlers(app: Flask) -> None:
     app.before_request(_refuse_nul_in_path)
-    app.before_request(_refuse_non_json_body)
+    app.before_request(_require_json_object)
     app.register_error_handler(ApiError, _handle_api_error)
     app.register_error_handler(RequestValidationError, _handle_validation_error)
     app.register_error_handler(HTTPException, _handle_http_error)
     app.register_error_handler(OperationalError, _handle_database_outage)
+    app.register_error_handler(PoolTimeoutError, _handle_database_outage)
 
 
 def _refuse_nul_in_path() -> None:
@@ -31,10 +33,18 @@ def _refuse_nul_in_path() -> None:
         raise NotFound
 
 
-def _refuse_non_json_body() -> None:
-    # spectree skips validation of a body that has a form content type.
-    if request.method in ("POST", "PATCH") and request.mimetype and not request.is_json:
-        raise UnsupportedMediaType("Content-Type must be application/json.")
+def _require_json_object() -> None:
+    """spectree skips the validation of a form body, and reads malformed JSON as `{}`."""
+    view = current_app.view_functions.get(request.endpoint or "")
+    # A route without a body ignores Content-Type, which axios sets even for an empty POST.
+    if view is None or "json" not in view.__annotations__ or request.method == "OPTIONS":
+        return
+    try:
+        body = request.get_json()
+    except (BadRequest, RecursionError):
+        raise BadRequest("The body is not valid JSON.") from None
+    if not isinstance(body, dict):
+        raise InvalidFieldsError({"body": "The body must be a JSON object."})
 
 
 def _handle_api_error(error: ApiError) -> ResponseReturnValue:
@@ -56,8 +66,8 @@ def _handle_http_error(error: HTTPException) -> ResponseReturnValue:
     return body.model_dump(exclude_none=True), error.code or 500, headers
 
 
-def _handle_database_outage(error: OperationalError) -> ResponseReturnValue:
-    logger.error("The database is unavailable: %s", type(error.orig).__name__)
+def _handle_database_outage(error: SQLAlchemyError) -> ResponseReturnValue:
+    logger.error("The database is unavailable: %s", type(error.__cause__ or error).__name__)
     return _handle_api_error(
         ApiError(HTTPStatus.SERVICE_UNAVAILABLE, "unavailable", "The database is unavailable.")
     )

@@ -5,7 +5,6 @@ from decimal import Decimal
 
 from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
-from flask_socketio import SocketIO
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import DateTime, MetaData, Numeric, Text
 from sqlalchemy.orm import DeclarativeBase, registry
@@ -29,4 +28,3 @@ class Model(DeclarativeBase):
 db = SQLAlchemy(model_class=Model, session_options={"expire_on_commit": False})
 jwt = JWTManager()
 migrate = Migrate()
-socketio = SocketIO()

@@ -29,7 +29,9 @@ from forecost.links.schemas import CompleteLinkRequest, LinkStatus, StartLinkRes
 from forecost.links.smart_clients import create_smart_client
 from forecost.links.unlinking import revoke_grant, revoke_unused_grant
 from forecost.notifications.events import Event, publish_event
+from forecost.notifications.notices import PLAN_LINKED
 from forecost.plans.models import Insurer
+from forecost.users.notices import notify_user
 
 # With a revocation, this stays within the app's timeout of 10 seconds.
 LINKING_TIMEOUT_SECONDS = 6.5
@@ -114,6 +116,7 @@ def _activate_link(attempt: LinkAttempt, grant: Grant, selected: SelectedCoverag
     attempt.status = LinkStatus.LINKED
     db.session.commit()
     publish_event(link.user_id, Event.LINK_CHANGED)
+    notify_user(link.user_id, PLAN_LINKED)
     # RFC 7009 lets a revocation end every token of the same authorization. After a second login
     # of the same patient, that can include the new tokens.
     if previous_link and previous_link.patient_hash != link.patient_hash:

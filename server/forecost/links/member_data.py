@@ -13,6 +13,8 @@ from forecost.links.queries import lock_link
 from forecost.links.schemas import LinkStatus
 from forecost.links.token_refresh import refresh_tokens
 from forecost.notifications.events import Event, publish_event
+from forecost.notifications.notices import LINK_EXPIRED
+from forecost.users.notices import notify_user
 
 # CARIN Blue Button allows 403 and 404, as well as 401, for an unauthorized request.
 REFUSAL_STATUSES = (HTTPStatus.UNAUTHORIZED, HTTPStatus.FORBIDDEN, HTTPStatus.NOT_FOUND)
@@ -66,3 +68,4 @@ def _expire_link(link: InsuranceLink) -> None:
     db.session.commit()
     if was_linked:
         publish_event(link.user_id, Event.LINK_CHANGED)
+        notify_user(link.user_id, LINK_EXPIRED)

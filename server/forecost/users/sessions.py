@@ -14,6 +14,7 @@ from sqlalchemy import delete
 
 from forecost.errors import ApiError
 from forecost.extensions import db
+from forecost.notifications.events import disconnect_sockets
 from forecost.users.models import User, UserSession
 
 SESSION_LIFETIME = timedelta(days=30)
@@ -61,6 +62,7 @@ def load_session(token: str) -> UserSession:
 def revoke_session(session: UserSession) -> None:
     db.session.execute(delete(UserSession).where(UserSession.id == session.id))
     db.session.commit()
+    disconnect_sockets(session.id)
 
 
 def allow_anonymous(view: View) -> View:

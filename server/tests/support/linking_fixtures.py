@@ -7,7 +7,7 @@ import pytest
 from sqlalchemy import update
 
 from dev.http_server import serve_in_thread
-from forecost.extensions import db, socketio
+from forecost.extensions import db
 from forecost.plans.models import Insurer
 from tests.support.plans import create_insurer, create_network, create_plan
 from tests.support.scripted_insurer import ScriptedInsurer
@@ -48,10 +48,10 @@ def enqueued_tasks(monkeypatch):
 
 
 @pytest.fixture
-def events(monkeypatch):
+def events(app, monkeypatch):
     """The name of each published event."""
     names = []
-    monkeypatch.setattr(socketio, "emit", lambda name, **_: names.append(name))
+    monkeypatch.setattr(app.extensions["socketio"], "emit", lambda name, **_: names.append(name))
     return names
 
 
