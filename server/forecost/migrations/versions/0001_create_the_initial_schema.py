@@ -219,6 +219,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("code", name=op.f("pk_zip_code")),
     )
     op.create_table(
+        "data_export",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "stored_status",
+            sa.Enum("PENDING", "READY", "FAILED", name="exportstatus"),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["app_user.id"], name=op.f("fk_data_export_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_data_export")),
+    )
+    op.create_table(
         "import_status",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("insurer_id", sa.Text(), nullable=False),
@@ -441,6 +457,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_link_attempt_user_id"), table_name="link_attempt")
     op.drop_table("link_attempt")
     op.drop_table("import_status")
+    op.drop_table("data_export")
     op.drop_table("zip_code")
     op.drop_index(
         op.f("ix_specialty_index_specialty_code_latitude_band_lng"), table_name="specialty_index"
@@ -462,6 +479,7 @@ def downgrade() -> None:
     op.execute("DROP TYPE authprovider")
     op.execute("DROP TYPE benefitcategory")
     op.execute("DROP TYPE billingside")
+    op.execute("DROP TYPE exportstatus")
     op.execute("DROP TYPE gender")
     op.execute("DROP TYPE linkstatus")
     op.execute("DROP TYPE pricestructure")
