@@ -2,7 +2,6 @@ import os
 from pathlib import Path
 
 import pytest
-from sqlalchemy import text
 
 from dev.databases import create_temporary_database
 from dev.fakes.app import create_fakes_app
@@ -47,7 +46,9 @@ def app(shared_app):
     """The application, with no users and no insurers."""
     yield shared_app
     with shared_app.app_context():
-        db.session.execute(text("TRUNCATE app_user, insurer CASCADE"))
+        for table in reversed(db.metadata.sorted_tables):
+            if table.foreign_keys or table.name in ("app_user", "insurer"):
+                db.session.execute(table.delete())
         db.session.commit()
 
 
