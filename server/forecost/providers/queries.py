@@ -32,6 +32,7 @@ _PRICES_QUERY = select(*price_table.c["provider_id", "service_code", *Price._fie
 _HAS_PROVIDERS_QUERY = select(
     exists().where(provider_table.c.network_id == bindparam("network_id"))
 )
+_PRICES_AS_OF_QUERY = select(Network.prices_as_of).filter_by(id=bindparam("network_id"))
 
 
 def get_provider(network_id: int, provider_id: str) -> ProviderResponse:
@@ -73,7 +74,7 @@ def has_providers(network_id: int) -> bool:
 def get_prices_as_of(network_id: int) -> date | None:
     """Return the date of the prices that the rest of this transaction reads."""
     acquire_read_lock()
-    return db.session.scalar(select(Network.prices_as_of).filter_by(id=network_id))
+    return db.session.scalar(_PRICES_AS_OF_QUERY, {"network_id": network_id})
 
 
 def _parse_ids(provider_ids: Iterable[str]) -> list[int]:

@@ -47,9 +47,9 @@ def aggregate_integers(column: ColumnElement[int]) -> ColumnElement[IntegerArray
     return func.string_agg(func.int4send(column), b"", type_=_PackedIntegers(">i4"))
 
 
-def fetch_binary_rows(query: Executable) -> Sequence[Any]:
+def fetch_binary_rows(query: Executable, parameters: dict[str, object]) -> Sequence[Any]:
     """Execute `query` without the text protocol's hexadecimal encoding of `bytea` results."""
-    return db.session.execute(query, execution_options={"binary_results": True}).all()
+    return db.session.execute(query, parameters, execution_options={"binary_results": True}).all()
 
 
 @event.listens_for(Engine, "do_execute")

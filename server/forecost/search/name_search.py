@@ -3,75 +3,81 @@
 from dataclasses import replace
 from string import ascii_lowercase
 
-from sqlalchemy import ColumnElement, Text, and_, any_, exists, literal, or_, select
+from sqlalchemy import Text, all_, and_, any_, bindparam, exists, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from forecost.extensions import db
 from forecost.providers.names import extract_search_words
 from forecost.providers.tables import name_index_table, name_token_table
-from forecost.search.area import SearchArea, build_band_condition
-from forecost.search.matches import Matches, find_matches
+from forecost.search.area import SearchArea, build_area_condition
+from forecost.search.matches import Matches, MatchQuery
 from forecost.search.schemas import Radius, SearchFilters
 
 # In a shorter word, one edit too often gives an unrelated name.
 MINIMUM_CORRECTABLE_LENGTH = 4
+WORLDWIDE_RADIUS_MILES = 30_000
+
+# The index finds the longest word, and the other words are tested on the rows that it finds.
+_NAME_CONDITION = and_(
+    or_(
+        and_(
+            name_index_table.c.token >= bindparam("prefix"),
+            name_index_table.c.token < bindparam("prefix_end"),
+        ),
+        name_index_table.c.token == any_(bindparam("corrections", type_=ARRAY(Text))),
+    ),
+    name_index_table.c.all_tokens.regexp_match(all_(bindparam("patterns", type_=ARRAY(Text)))),
+)
+_NAME_QUERY = MatchQuery(name_index_table, _NAME_CONDITION)
+_HAS_MATCH_QUERY = select(exists().where(_NAME_CONDITION, build_area_condition(name_index_table)))
+_KNOWN_TOKENS_QUERY = select(name_token_table.c.token).where(
+    name_token_table.c.network_id == bindparam("network_id"),
+    name_token_table.c.token == any_(bindparam("tokens", type_=ARRAY(Text))),
+)
 
 
 def find_name_matches(term: str, area: SearchArea, filters: SearchFilters) -> Matches | None:
     """Return None when `term` matches no name in the whole network."""
-    condition = _resolve_name(extract_search_words(term), area)
-    return None if condition is None else find_matches(name_index_table, condition, area, filters)
-
-
-def _resolve_name(words: list[str], area: SearchArea) -> ColumnElement[bool] | None:
-    """Return the condition for `words`, which allows typos only when no name nearby matches.
-
-    Nearby is the largest radius, so that a smaller radius or a filter only ever removes matches.
-    """
+    words = extract_search_words(term)
     if not words:
         return None
-    is_nearby = replace(area, radius_miles=max(Radius)).build_condition(name_index_table)
-    as_typed = _build_name_condition({word: [] for word in words})
-    if _has_match(as_typed, is_nearby):
-        return as_typed
+    as_typed = _build_name_parameters({word: [] for word in words})
+    matches = _NAME_QUERY.find_matches(as_typed, area, filters)
+    # The largest radius decides whether there is a typo, so that a smaller radius or a filter
+    # only ever removes matches.
+    if len(matches.provider_ids) or _has_match(as_typed, area, max(Radius)):
+        return matches
     corrections = {word: _find_corrections(word, area.network_id) for word in words}
-    with_typos = _build_name_condition(corrections)
-    if _has_match(with_typos, is_nearby):
-        return with_typos
-    is_in_network = and_(
-        name_index_table.c.network_id == area.network_id,
-        build_band_condition(name_index_table, south=-90, north=90),
-    )
-    return as_typed if _has_match(as_typed, is_in_network) else None
+    corrected = _build_name_parameters(corrections)
+    if _has_match(corrected, area, max(Radius)):
+        return _NAME_QUERY.find_matches(corrected, area, filters)
+    return matches if _has_match(as_typed, area, WORLDWIDE_RADIUS_MILES) else None
 
 
-def _build_name_condition(corrections_by_word: dict[str, list[str]]) -> ColumnElement[bool]:
-    """Look up the longest word in the index, and test the others on the rows that it finds."""
+def _build_name_parameters(corrections_by_word: dict[str, list[str]]) -> dict[str, object]:
+    # Words and tokens consist of a-z and 0-9, which sort before "~" and need no escaping.
     *other_words, longest_word = sorted(corrections_by_word, key=len)
-    token, all_tokens = name_index_table.c.token, name_index_table.c.all_tokens
-    # Words and tokens consist of a-z and 0-9, which sort before "~" and are no LIKE wildcards.
-    index_condition = and_(token >= longest_word, token < f"{longest_word}~")
-    if corrections := corrections_by_word[longest_word]:
-        index_condition = or_(index_condition, token == any_(literal(corrections, ARRAY(Text))))
-    conditions = [index_condition]
-    for word in other_words:
-        patterns = [f"% {word}%", *(f"% {variant} %" for variant in corrections_by_word[word])]
-        conditions.append(all_tokens.like(any_(literal(patterns, ARRAY(Text)))))
-    return and_(*conditions)
+    return {
+        "prefix": longest_word,
+        "prefix_end": f"{longest_word}~",
+        "corrections": corrections_by_word[longest_word],
+        "patterns": [
+            "|".join([f" {word}", *(f" {token} " for token in corrections_by_word[word])])
+            for word in other_words
+        ],
+    }
 
 
-def _has_match(*conditions: ColumnElement[bool]) -> bool:
-    return bool(db.session.scalar(select(exists().where(*conditions))))
+def _has_match(name_parameters: dict[str, object], area: SearchArea, radius_miles: float) -> bool:
+    area_parameters = replace(area, radius_miles=radius_miles).build_parameters()
+    return bool(db.session.scalar(_HAS_MATCH_QUERY, name_parameters | area_parameters))
 
 
 def _find_corrections(word: str, network_id: int) -> list[str]:
     if len(word) < MINIMUM_CORRECTABLE_LENGTH:
         return []
-    query = select(name_token_table.c.token).where(
-        name_token_table.c.network_id == network_id,
-        name_token_table.c.token == any_(literal(_list_single_edits(word), ARRAY(Text))),
-    )
-    return list(db.session.scalars(query))
+    parameters = {"network_id": network_id, "tokens": _list_single_edits(word)}
+    return list(db.session.scalars(_KNOWN_TOKENS_QUERY, parameters))
 
 
 def _list_single_edits(word: str) -> list[str]:

@@ -3,18 +3,31 @@
 from typing import NamedTuple
 
 import numpy as np
-from sqlalchemy import Text, select
+from sqlalchemy import Text, bindparam, select
 
 from forecost.catalog.models import BenefitCategory
 from forecost.providers.records import Price, PriceStructure
 from forecost.providers.tables import price_table
-from forecost.search.area import SearchArea
+from forecost.search.area import SearchArea, build_area_condition
 from forecost.search.arrays import IntegerArray, aggregate_integers, fetch_binary_rows
 from forecost.search.schemas import PriceLevel
 
 MINIMUM_PRICE_COUNT = 5
 LOW_PRICE_PERCENT = 80
 HIGH_PRICE_PERCENT = 125
+
+_GROUP_COLUMNS = price_table.c["structure", "benefit_category"]
+_GROUPS_QUERY = (
+    select(
+        # psycopg cannot decode an enum in a binary result.
+        *(column.cast(Text) for column in _GROUP_COLUMNS),
+        *map(aggregate_integers, price_table.c["provider_id", "total_cents", "professional_cents"]),
+    )
+    .where(
+        price_table.c.service_code == bindparam("service_code"), build_area_condition(price_table)
+    )
+    .group_by(*_GROUP_COLUMNS)
+)
 
 
 class PriceGroup(NamedTuple):
@@ -28,18 +41,12 @@ class PriceGroup(NamedTuple):
 
 
 def find_price_groups(service_code: str, area: SearchArea) -> list[PriceGroup]:
-    group_columns = price_table.c["structure", "benefit_category"]
-    array_columns = price_table.c["provider_id", "total_cents", "professional_cents"]
-    # psycopg cannot decode an enum in a binary result.
-    group_labels = [column.cast(Text) for column in group_columns]
-    query = (
-        select(*group_labels, *map(aggregate_integers, array_columns))
-        .where(price_table.c.service_code == service_code, area.build_condition(price_table))
-        .group_by(*group_columns)
+    rows = fetch_binary_rows(
+        _GROUPS_QUERY, {"service_code": service_code, **area.build_parameters()}
     )
     return [
         PriceGroup(PriceStructure(structure), BenefitCategory(category), *arrays)
-        for structure, category, *arrays in fetch_binary_rows(query)
+        for structure, category, *arrays in rows
     ]
 
 
