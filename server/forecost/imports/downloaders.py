@@ -65,7 +65,7 @@ def _fetch_token(oauth: OAuthConfig) -> OAuth2Token:
     name = describe_source(oauth.token_url)
     try:
         with OAuth2Session(oauth.client_id, secret, scope=oauth.scopes) as session:
-            return session.fetch_token(
+            token = session.fetch_token(
                 oauth.token_url,
                 grant_type="client_credentials",
                 allow_redirects=False,
@@ -75,3 +75,6 @@ def _fetch_token(oauth: OAuthConfig) -> OAuth2Token:
         raise SourceError(name, f"the server refused the credentials: {error.error}") from None
     except RequestException as error:
         raise SourceError(name, f"the token request failed: {type(error).__name__}") from None
+    if "access_token" not in token:
+        raise SourceError(name, "the reply has no access_token")
+    return token

@@ -33,8 +33,12 @@ def save_insurer(insurer: InsurerConfig) -> None:
         .values(id=insurer.id, **values)
         .on_conflict_do_update(index_elements=[Insurer.id], set_=values)
     )
-    networks = [{"insurer_id": insurer.id, "key": network.id} for network in insurer.networks]
-    db.session.execute(insert(Network).values(networks).on_conflict_do_nothing())
+    # Inserting an existing network would wait for a running import, which updates its row.
+    existing_keys = set(db.session.scalars(select(Network.key).filter_by(insurer_id=insurer.id)))
+    for network in insurer.networks:
+        if network.id not in existing_keys:
+            statement = insert(Network).values(insurer_id=insurer.id, key=network.id)
+            db.session.execute(statement.on_conflict_do_nothing())
     db.session.commit()
 
 

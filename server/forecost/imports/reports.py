@@ -68,7 +68,7 @@ def _format_section(status: ImportStatus, summary: str, details: list[str]) -> s
 
 
 def _format_kept_counts(status: ImportStatus) -> str:
-    return ", ".join(f"{count:,} {name}" for name, count in status.kept_counts.items())
+    return ", ".join(f"{name}: {count:,}" for name, count in status.kept_counts.items())
 
 
 def _format_time(time: datetime) -> str:

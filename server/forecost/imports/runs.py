@@ -1,6 +1,7 @@
 """Runs the import of one dataset under its lock, and records how it ends."""
 
 import logging
+import sqlite3
 from collections import Counter
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass, field
@@ -118,7 +119,8 @@ def _run_importer(importer: Importer, run: ImportRun) -> Outcome:
 
 def _record_failure(status: ImportStatus, error: Exception) -> None:
     db.session.rollback()
-    if isinstance(error, SourceError):
+    # A full scratch disk raises the last two.
+    if isinstance(error, SourceError | OSError | sqlite3.OperationalError):
         message = str(error)
     else:
         logger.exception("The import of %s %s failed.", status.insurer_id, status.dataset)

@@ -16,18 +16,16 @@ from forecost.imports.insurer_import import (
     save_insurer,
 )
 from forecost.imports.network_import import get_dataset_name, import_network
+from forecost.imports.reports import format_report
 from forecost.imports.runs import ImportReport, Outcome, run_import
 
 
 def sync_insurers(insurers_file: Path) -> None:
     """Import every dataset that changed. Afterwards, raise a SourceError if any failed."""
-    failures = [
-        f"\n  {status.insurer_id} {status.dataset}: {status.error}"
-        for outcome, status in sync_datasets(load_insurers(insurers_file))
-        if outcome is Outcome.FAILED
-    ]
+    reports = sync_datasets(load_insurers(insurers_file))
+    failures = [format_report(report) for report in reports if report.outcome is Outcome.FAILED]
     if failures:
-        raise SourceError(insurers_file, f"some imports failed:{''.join(failures)}")
+        raise SourceError(insurers_file, "\n".join(["some imports failed:", *failures]))
 
 
 def sync_datasets(

@@ -10,19 +10,16 @@ from forecost.imports.runs import ImportReport, Outcome
 from forecost.imports.sync import sync_network, sync_shared_datasets
 from forecost.settings import get_settings
 
-# An import can take hours, so it has workers apart from those that send mail.
-IMPORT_QUEUE = "imports"
-
 logger = logging.getLogger(__name__)
 
 
-@shared_task(queue=IMPORT_QUEUE)
+@shared_task
 def enqueue_insurer_syncs() -> None:
     for insurer in load_insurers(get_settings().insurers_file):
         run_insurer_sync.delay(insurer.id)
 
 
-@shared_task(queue=IMPORT_QUEUE)
+@shared_task
 def run_insurer_sync(insurer_id: str) -> None:
     [insurer] = load_insurers(get_settings().insurers_file, insurer_id)
     for report in sync_shared_datasets(insurer):
@@ -31,7 +28,7 @@ def run_insurer_sync(insurer_id: str) -> None:
         run_network_sync.delay(insurer.id, network.id)
 
 
-@shared_task(queue=IMPORT_QUEUE)
+@shared_task
 def run_network_sync(insurer_id: str, network_id: str) -> None:
     [insurer] = load_insurers(get_settings().insurers_file, insurer_id)
     for network in insurer.networks:

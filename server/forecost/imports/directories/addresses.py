@@ -12,6 +12,7 @@ from forecost.text import normalize_text
 
 ZIP_CODE_LENGTH = 5
 _ZIP_PLUS_FOUR_LENGTH = 9
+_STREET_ACRONYMS = frozenset(["ih", "ne", "po", "se", "us"])
 _DIGITS_PATTERN = re.compile(r"[0-9]+")
 _UNIT_PATTERN = re.compile(
     r"(,|\s#|\s(apt|bldg|building|fl|floor|rm|room|ste|suite|unit)\b).*", re.IGNORECASE
@@ -27,8 +28,9 @@ class Address(NamedTuple):
 
 
 def normalize_address(lines: Iterable[str], city: str, state: str, zip_code: str | int) -> Address:
+    street_lines = [capitalize_text(line, _STREET_ACRONYMS) for line in lines]
     return Address(
-        street=", ".join(deduplicate_values(map(capitalize_text, lines))),
+        street=", ".join(deduplicate_values(street_lines)),
         city=capitalize_text(city),
         state=_normalize_state(state),
         zip_code=_normalize_zip_code(str(zip_code)),

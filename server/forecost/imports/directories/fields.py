@@ -20,6 +20,8 @@ _GENDER_BY_TEXT = {
     "m": Gender.MALE,
     "male": Gender.MALE,
 }
+# Databases export an absent date as 1900-01-01 or 9999-12-31.
+_PLAUSIBLE_UPDATE_YEARS = range(2001, 2100)
 _LIST_SEPARATOR_PATTERN = re.compile(r"[,;|]")
 _LANGUAGE_PLACEHOLDERS = frozenset(["", "n/a", "na", "none", "null", "other", "und", "unknown"])
 _LANGUAGE_TAG_BY_ABBREVIATION = {"asl": "ase", "sgn-us": "ase"}
@@ -37,12 +39,13 @@ def parse_gender(text: str) -> Gender | None:
 @lru_cache(maxsize=16_384)
 def parse_update_date(text: str) -> date | None:
     try:
-        return parse_date(text, is_day_first=False)
+        update_date = parse_date(text, is_day_first=False)
     except ValueError:
         return None
+    return update_date if update_date.year in _PLAUSIBLE_UPDATE_YEARS else None
 
 
-@lru_cache(maxsize=262_144)
+@lru_cache(maxsize=524_288)
 def parse_phone(text: str) -> str | None:
     """Return a valid number in RFC 3966 format, without the scheme."""
     try:

@@ -5,10 +5,16 @@ from functools import lru_cache
 
 from forecost.imports.directories.capitalization import capitalize_text
 
-_DOCTORATES = frozenset(
-    """AUD DAOM DC DDS DMD DNP DO DPM DPT DRPH DSW EDD MBBCH MBBS MBCHB MD MEDICALDOCTOR ND OD OTD
-    PHARMD PHD PSYD""".split()  # noqa: SIM905
-)
+# fmt: off
+_DOCTORATES = frozenset([
+    "AUD", "DAOM", "DC", "DDS", "DMD", "DNP", "DO", "DPM", "DPT", "DRPH", "DSW", "EDD", "MBBCH",
+    "MBBS", "MBCHB", "MD", "MEDICALDOCTOR", "ND", "OD", "OTD", "PHARMD", "PHD", "PSYD",
+])
+_FACILITY_ACRONYMS = frozenset([
+    "asc", "ct", "ent", "er", "gi", "gyn", "hca", "mri", "nyc", "nyu", "ob", "obgyn", "pa", "uc",
+    "ucla", "ucsf", "upmc", "us", "usa", "usc", "ut", "va",
+])
+# fmt: on
 _GENERATIONAL_SUFFIXES = {"JR": "Jr.", "SR": "Sr.", "II": "II", "III": "III", "IV": "IV"}
 # Longer text is a job title, such as "PHYSICIAN ASSISTANT", which the specialty already shows.
 _MAXIMUM_CREDENTIAL_LENGTH = 9
@@ -34,7 +40,7 @@ def format_full_name(text: str, suffixes: str) -> str:
 
 def format_facility_name(text: str) -> str:
     """Return the readable name, or the trade name of "X, Inc. DBA Y"."""
-    return capitalize_text(_TRADE_NAME_SEPARATOR_PATTERN.split(text)[-1])
+    return capitalize_text(_TRADE_NAME_SEPARATOR_PATTERN.split(text)[-1], _FACILITY_ACRONYMS)
 
 
 def is_doctorate(credential: str) -> bool:

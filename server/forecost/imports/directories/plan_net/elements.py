@@ -1,25 +1,16 @@
-"""Reads an entry's fields from the elements of Plan-Net resources."""
+"""Reads periods, phone numbers and new-patient status from Plan-Net resources."""
 
-from collections.abc import Collection, Iterable
+from collections.abc import Iterable
 from datetime import UTC, date, datetime
 from functools import lru_cache
 
 from dateutil import parser as date_parser
 
-from forecost.catalog.taxonomy import find_taxonomy_code
 from forecost.imports.directories.entries import DiscardedRecordError
-from forecost.imports.directories.fields import deduplicate_values, parse_phone, parse_specialties
-from forecost.imports.directories.plan_net.datatypes import CodeableConcept, Extension, Period
-from forecost.imports.directories.plan_net.resources import HealthcareService, Resource
+from forecost.imports.directories.fields import parse_phone
+from forecost.imports.directories.plan_net.datatypes import Extension, Period
+from forecost.imports.directories.plan_net.resources import Resource
 
-_TAXONOMY_CODE_BY_SERVICE_CATEGORY = {
-    "group": "193200000X",
-    "hosp": "282N00000X",
-    "lab": "291U00000X",
-    "outpat": "261Q00000X",
-    "pharm": "333600000X",
-    "urg": "261QU0200X",
-}
 _IS_ACCEPTING_BY_CODE = {"newpt": True, "nopt": False, "existptonly": False, "existptfam": False}
 # A FHIR date can omit its month and day. The period then includes all of that year or month.
 _START_DEFAULT = datetime(2000, 1, 1, tzinfo=UTC)
@@ -28,32 +19,6 @@ _END_DEFAULT = datetime(2000, 12, 31, tzinfo=UTC)
 
 def parse_period(period: Period) -> tuple[date | None, date | None]:
     return _parse_bound(period.start, _START_DEFAULT), _parse_bound(period.end, _END_DEFAULT)
-
-
-@lru_cache(maxsize=65_536)
-def get_taxonomy_codes(specialties: tuple[CodeableConcept, ...]) -> tuple[str, ...]:
-    """Return each specialty's NUCC codes, or else the codes that its labels name."""
-    return deduplicate_values(
-        code
-        for specialty in specialties
-        for code in list_nucc_codes(specialty) or parse_specialties(tuple(specialty.labels))
-    )
-
-
-def list_nucc_codes(concept: CodeableConcept) -> list[str]:
-    return [code for code in concept.codes if find_taxonomy_code(code) == code]
-
-
-def get_service_taxonomy_codes(services: Collection[HealthcareService]) -> tuple[str, ...]:
-    """Return the facility types that the categories of `services` imply, then their specialties."""
-    categories = (category for service in services for category in service.category)
-    category_codes = [code for category in categories for code in category.codes]
-    specialty_codes = [
-        code for service in services for code in get_taxonomy_codes(service.specialty)
-    ]
-    return deduplicate_values(
-        [*map(_TAXONOMY_CODE_BY_SERVICE_CATEGORY.get, category_codes), *specialty_codes]
-    )
 
 
 def find_phone(resources: Iterable[Resource]) -> str | None:
@@ -76,7 +41,7 @@ def find_new_patient_status(
     return None
 
 
-@lru_cache(maxsize=16_384)
+@lru_cache(maxsize=4096)
 def _read_new_patient_status(
     extensions: tuple[Extension, ...], network_ids: frozenset[str]
 ) -> bool | None:

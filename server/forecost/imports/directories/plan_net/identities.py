@@ -58,7 +58,7 @@ def _format_name(practitioner: Practitioner) -> str:
     )
 
 
-@lru_cache(maxsize=16_384)
+@lru_cache(maxsize=4096)
 def _get_doctorates(qualifications: tuple[Qualification, ...]) -> tuple[str, ...]:
     concepts = [qualification.code for qualification in qualifications]
     return tuple(
@@ -69,7 +69,7 @@ def _get_doctorates(qualifications: tuple[Qualification, ...]) -> tuple[str, ...
     )
 
 
-@lru_cache(maxsize=16_384)
+@lru_cache(maxsize=4096)
 def _get_languages(concepts: tuple[CodeableConcept, ...]) -> tuple[str, ...]:
     return parse_languages(tuple(_get_language_text(concept) for concept in concepts))
 

@@ -23,13 +23,14 @@ from forecost.imports.directories.plan_net.resources import (
     Practitioner,
     PractitionerRole,
 )
+from forecost.imports.directories.plan_net.specialties import read_taxonomy_codes
 from forecost.imports.directories.plan_net.store import ResourceStore
 from forecost.imports.directories.sites import Site
 from forecost.providers.records import DirectoryEntry
 
-_CACHE_SIZE = 65_536
+_CACHE_SIZE = 4096
 
-Membership = PractitionerRole | OrganizationAffiliation
+RoleOrAffiliation = PractitionerRole | OrganizationAffiliation
 
 
 class ResourceJoiner:
@@ -40,9 +41,9 @@ class ResourceJoiner:
         self._find_site = lru_cache(_CACHE_SIZE)(self._load_site)
 
     def iterate_entries(self) -> Iterator[DirectoryEntry]:
-        memberships: Iterator[Membership] = chain(
-            self._store.iterate_resources(PractitionerRole),
-            self._store.iterate_resources(OrganizationAffiliation),
+        memberships: Iterator[RoleOrAffiliation] = chain(
+            self._store.iterate_memberships(PractitionerRole),
+            self._store.iterate_memberships(OrganizationAffiliation),
         )
         for membership in memberships:
             try:
@@ -51,14 +52,14 @@ class ResourceJoiner:
             except DiscardedRecordError as error:
                 self._context.discards[error.reason] += 1
 
-    def _require_current(self, membership: Membership) -> None:
+    def _require_current(self, membership: RoleOrAffiliation) -> None:
         if not membership.active:
             raise DiscardedRecordError(DiscardReason.INACTIVE)
         period = membership.period
         if period and not self._context.validity.check_period(*elements.parse_period(period)):
             raise DiscardedRecordError(DiscardReason.NOT_CURRENT)
 
-    def _get_provider(self, membership: Membership) -> Practitioner | Organization:
+    def _get_provider(self, membership: RoleOrAffiliation) -> Practitioner | Organization:
         provider = (
             self._store.find_resource(Practitioner, membership.practitioner.id)
             if isinstance(membership, PractitionerRole)
@@ -71,7 +72,7 @@ class ResourceJoiner:
         return provider
 
     def _build_entries(
-        self, membership: Membership, provider: Practitioner | Organization
+        self, membership: RoleOrAffiliation, provider: Practitioner | Organization
     ) -> Iterator[DirectoryEntry]:
         identity = read_identity(provider)
         services = self._list_active_services(membership)
@@ -82,7 +83,7 @@ class ResourceJoiner:
             yield build_entry(
                 identity,
                 site,
-                taxonomy_codes=_get_taxonomy_codes(membership, provider, local_services),
+                taxonomy_codes=read_taxonomy_codes(membership, provider, local_services),
                 phone=elements.find_phone(resources),
                 accepts_new_patients=elements.find_new_patient_status(
                     resources, self._store.network_ids
@@ -90,12 +91,12 @@ class ResourceJoiner:
                 updated_on=parse_update_date(membership.meta.last_updated.partition("T")[0]),
             )
 
-    def _list_active_services(self, membership: Membership) -> list[HealthcareService]:
+    def _list_active_services(self, membership: RoleOrAffiliation) -> list[HealthcareService]:
         services = [self._find_service(reference.id) for reference in membership.healthcare_service]
         return [service for service in services if service and service.active]
 
     def _list_sites(
-        self, membership: Membership, services: list[HealthcareService]
+        self, membership: RoleOrAffiliation, services: list[HealthcareService]
     ) -> list[tuple[Location, Site]]:
         references = membership.location or [
             reference for service in services for reference in service.location
@@ -123,17 +124,3 @@ class ResourceJoiner:
 def _is_offered_at(service: HealthcareService, location: Location) -> bool:
     location_ids = [reference.id for reference in service.location]
     return not location_ids or str(location.id) in location_ids
-
-
-def _get_taxonomy_codes(
-    membership: Membership, provider: Practitioner | Organization, services: list[HealthcareService]
-) -> tuple[str, ...]:
-    stated_codes = elements.get_taxonomy_codes(membership.specialty)
-    if isinstance(provider, Organization):
-        return stated_codes or elements.get_service_taxonomy_codes(services)
-    # A service describes the practitioner's workplace: a doctor at a hospital is not a hospital.
-    return stated_codes or deduplicate_values(
-        code
-        for qualification in provider.qualification
-        for code in elements.list_nucc_codes(qualification.code)
-    )

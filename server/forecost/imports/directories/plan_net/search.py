@@ -64,10 +64,10 @@ class DirectorySearch:
         for network_id in sorted(self._store.network_ids):
             self._search_partitions(PractitionerRole, network_id)
             self._search_affiliations(network_id)
-        for role in self._store.iterate_resources(PractitionerRole):
+        for role in self._store.iterate_memberships(PractitionerRole):
             self._fetch_missing(Practitioner, [role.practitioner])
             self._fetch_missing_locations(role)
-        for affiliation in self._store.iterate_resources(OrganizationAffiliation):
+        for affiliation in self._store.iterate_memberships(OrganizationAffiliation):
             self._fetch_missing(Organization, [affiliation.participating_organization])
             self._fetch_missing_locations(affiliation)
 

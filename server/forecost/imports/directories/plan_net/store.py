@@ -13,13 +13,15 @@ from forecost.imports.directories.plan_net.resources import Membership, Resource
 from forecost.settings import get_settings
 
 ResourceType = TypeVar("ResourceType", bound=Resource)
+MembershipType = TypeVar("MembershipType", bound=Membership)
 
 # The file is deleted after the import, so it needs no durability.
 _SCHEMA = """
     PRAGMA journal_mode = OFF;
     PRAGMA synchronous = OFF;
     PRAGMA cache_size = -131072;
-    CREATE TABLE resource (type TEXT, id TEXT, data BLOB, UNIQUE (type, id));
+    CREATE TABLE resource (type TEXT, id TEXT, location_id TEXT, data BLOB, UNIQUE (type, id));
+    CREATE INDEX membership ON resource (type, location_id, id) WHERE location_id IS NOT NULL;
 """
 
 
@@ -38,7 +40,7 @@ class ResourceStore:
         self._connection.close()
 
     def add_resources(self, resources: Iterable[Resource]) -> None:
-        statement = "INSERT OR REPLACE INTO resource VALUES (?, ?, ?)"
+        statement = "INSERT OR REPLACE INTO resource VALUES (?, ?, ?, ?)"
         self._connection.executemany(statement, self._encode_rows(resources))
 
     def find_resource(
@@ -48,17 +50,22 @@ class ResourceStore:
         row = self._connection.execute(query, (resource_type.__name__, resource_id)).fetchone()
         return msgspec.msgpack.decode(row[0], type=resource_type) if row else None
 
-    def iterate_resources(self, resource_type: type[ResourceType]) -> Iterator[ResourceType]:
-        query = "SELECT data FROM resource WHERE type = ? ORDER BY id"
+    def iterate_memberships(self, resource_type: type[MembershipType]) -> Iterator[MembershipType]:
+        """Order by location, so that a small cache serves the many providers of one address."""
+        query = """
+            SELECT data FROM resource WHERE type = ? AND location_id IS NOT NULL
+            ORDER BY location_id, id
+        """
         for (data,) in self._connection.execute(query, (resource_type.__name__,)):
             yield msgspec.msgpack.decode(data, type=resource_type)
 
-    def _encode_rows(self, resources: Iterable[Resource]) -> Iterator[tuple[str, str, bytes]]:
+    def _encode_rows(self, resources: Iterable[Resource]) -> Iterator[tuple[object, ...]]:
         encoder = msgspec.msgpack.Encoder()
         for resource in resources:
-            if isinstance(resource, Membership) and self.network_ids.isdisjoint(
-                resource.network_ids
-            ):
-                self._discards[DiscardReason.OUT_OF_NETWORK] += 1
-            else:
-                yield type(resource).__name__, str(resource.id), encoder.encode(resource)
+            location_id = None
+            if isinstance(resource, Membership):
+                if self.network_ids.isdisjoint(resource.network_ids):
+                    self._discards[DiscardReason.OUT_OF_NETWORK] += 1
+                    continue
+                location_id = resource.location[0].id if resource.location else ""
+            yield type(resource).__name__, str(resource.id), location_id, encoder.encode(resource)
