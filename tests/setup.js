@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanupAsync } from '@testing-library/react-native';
 
 import { queryClient } from '@/api/queryClient';
 import { resetMemory } from '@/tests/resetMemory';
@@ -12,6 +13,8 @@ jest.mock(
 	'react-native-safe-area-context',
 	() => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// A glyph is text, which Testing Library would count in the accessible name of its control.
+jest.mock('@expo/vector-icons/Ionicons', () => ({ __esModule: true, default: 'Ionicons' }));
 jest.mock('zustand', () => jest.requireActual('@/tests/zustandMock'));
 
 // Garbage collection timers would keep Jest from exiting.
@@ -22,6 +25,7 @@ queryClient.setDefaultOptions({
 });
 
 afterEach(async () => {
+	await cleanupAsync();
 	resetMemory();
 	await AsyncStorage.clear();
 	jest.clearAllMocks();

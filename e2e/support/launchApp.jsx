@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 
@@ -59,6 +59,7 @@ export async function launchLinked({ username = 'standard', insurerId, ...option
 
 /** Ends the app's process and starts it again on the same phone. */
 export async function restartApp(adapters) {
+	await cleanupAsync();
 	resetMemory();
 	await renderApp(adapters);
 }
