@@ -29,7 +29,6 @@ from dev.settings import (
     build_dev_settings,
     build_fakes_url,
 )
-from forecost.imports.tasks import IMPORT_QUEUE
 
 # A phone on the same network connects to the API, the stand-ins and the bucket.
 ALL_INTERFACES = "0.0.0.0"
@@ -68,8 +67,7 @@ def run_worker() -> None:
     while not is_redis_available():
         time.sleep(2)
     celery = create_app().extensions["celery"]
-    queues = f"{celery.conf.task_default_queue},{IMPORT_QUEUE}"
-    celery.worker_main(["--quiet", "worker", "--pool=threads", f"--queues={queues}"])
+    celery.worker_main(["--quiet", "worker", "--pool=threads", "--queues=celery,imports"])
 
 
 @cli.command("isolated")

@@ -1,5 +1,6 @@
 """gunicorn's configuration: `gunicorn --config python:forecost.gunicorn_config`."""
 
+import logging
 import sys
 
 from gunicorn.glogging import Logger
@@ -22,12 +23,13 @@ class RedactingLogger(Logger):  # type: ignore[misc]
 
 
 wsgi_app = "forecost.app:create_app()"
-# An invalid setting then stops gunicorn, which would otherwise restart its workers forever.
+# Validates the settings before the port opens.
 preload_app = True
 worker_class = "gthread"
 threads = 8
 control_socket_disable = True
 
+logging.basicConfig(format="[%(asctime)s] [%(process)d] [%(levelname)s] %(name)s: %(message)s")
 logger_class = RedactingLogger
 accesslog = "-"
 # The operation id replaces the URL, which holds search terms, provider ids and coordinates.

@@ -1,5 +1,6 @@
 """Configuration, read from environment variables."""
 
+import sys
 from pathlib import Path
 from typing import Annotated, Literal
 
@@ -12,6 +13,8 @@ from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MINIMUM_SECRET_LENGTH = 32
 MINIMUM_DISTINCT_SECRET_CHARACTERS = 12
+# gunicorn reads this status as a failure to load, and stops instead of restarting the worker.
+INVALID_SETTINGS_EXIT_STATUS = 4
 
 
 def _split_on_commas(value: str | list[str]) -> list[str]:
@@ -111,8 +114,9 @@ def load_settings() -> Settings:
     try:
         return Settings()
     except ValidationError as error:
-        lines = [_describe_invalid_variable(details) for details in error.errors()]
-        raise SystemExit("\n".join(lines)) from None
+        for details in error.errors():
+            print(_describe_invalid_variable(details), file=sys.stderr)
+        sys.exit(INVALID_SETTINGS_EXIT_STATUS)
 
 
 def _describe_invalid_variable(details: ErrorDetails) -> str:
