@@ -2,7 +2,7 @@
 
 import re
 
-from forecost.text import normalize_text, tokenize_text
+from forecost.text import tokenize_text
 
 # fmt: off
 _CREDENTIALS = frozenset({
@@ -26,27 +26,27 @@ def join_initials(text: str) -> str:
 
 def extract_name_tokens(name: str) -> list[str]:
     """Return the tokens that find `name`. "O'Brien" and "O Brien" both give obrien and brien."""
-    before_comma, _, after_comma = _APOSTROPHE_PATTERN.sub(" ", join_initials(name)).partition(",")
-    text = normalize_text(before_comma)
-    tokens = [
-        *text.split(),
-        *_PARTICLE_PATTERN.sub(r"\1", text).split(),
-        *tokenize_text(name.partition(",")[0]),
-        *(token for token in tokenize_text(after_comma) if token not in _CREDENTIALS),
-    ]
-    alternatives = [_ALTERNATIVE_SPELLINGS.get(token, token) for token in tokens]
-    return [token for token in dict.fromkeys(tokens + alternatives) if token != "dr"]
+    name = name.removeprefix("Dr. ")
+    words = _split_name(_APOSTROPHE_PATTERN.sub(" ", name))
+    with_joined_particles = _PARTICLE_PATTERN.sub(r"\1", " ".join(words)).split()
+    alternatives = [_ALTERNATIVE_SPELLINGS.get(word, word) for word in words]
+    return list(dict.fromkeys(_split_name(name) + words + with_joined_particles + alternatives))
 
 
 def extract_search_words(term: str) -> list[str]:
     """Return the words of `term` that a name must contain. "Dr. Lee, MD" gives only lee."""
-    before_comma, _, after_comma = join_initials(term).partition(",")
-    words = tokenize_text(before_comma)
+    words = _split_name(term)
     # The last word can be incomplete: "maria and" is the start of "Maria Anderson".
     words = [word for word in words[:-1] if word not in _OPTIONAL_WORDS] + words[-1:]
     while _ends_with_credential(words):
         del words[-1]
-    return words + [word for word in tokenize_text(after_comma) if word not in _CREDENTIALS]
+    return words
+
+
+def _split_name(name: str) -> list[str]:
+    before_comma, _, after_comma = join_initials(name).partition(",")
+    suffixes = [word for word in tokenize_text(after_comma) if word not in _CREDENTIALS]
+    return tokenize_text(before_comma) + suffixes
 
 
 def _ends_with_credential(words: list[str]) -> bool:

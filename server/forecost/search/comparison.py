@@ -10,9 +10,9 @@ from forecost.estimates.visits import calculate_member_cost
 from forecost.providers.queries import find_prices, get_provider
 from forecost.providers.schemas import ProviderResponse
 from forecost.search.area import SearchArea
+from forecost.search.area_prices import AreaPrices
 from forecost.search.matches import find_specialty_matches, prepare_search_transaction
 from forecost.search.ordering import PageRequest, select_page
-from forecost.search.priced_matches import PricedMatches
 from forecost.search.prices import classify_price
 from forecost.search.schemas import (
     CheaperOption,
@@ -47,11 +47,11 @@ def compare_provider(
     matches = find_specialty_matches(
         _get_peer_specialties(provider, service), area, SearchFilters()
     )
-    priced_matches = PricedMatches(matches, service, area, member_plan)
-    page = select_page(matches, _CHEAPEST_PROVIDER, priced_matches.all_series)
-    cheapest_row = next(iter(priced_matches.load_quoted_rows(page)), None)
+    prices = AreaPrices(service, area, member_plan)
+    page = select_page(matches, _CHEAPEST_PROVIDER, prices.build_cost_series(matches))
+    cheapest_row = next(iter(prices.load_quoted_rows(page)), None)
     return ComparisonResponse(
-        price_level=classify_price(price, priced_matches.median_cents),
+        price_level=classify_price(price, prices.median_cents),
         cheaper_option=_build_option(cheapest_row, calculate_member_cost(price, member_plan)),
     )
 

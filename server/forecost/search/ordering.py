@@ -76,15 +76,19 @@ def _build_cost_keys(
 def _select_lowest_keys(
     key_columns: list[IntegerArray], after: SortKey | None, count: int
 ) -> list[SortKey]:
-    indexes = np.flatnonzero(_mark_keys_after(key_columns, after))
-    if len(indexes) > count:
-        # Partitioning takes linear time, and leaves few rows to sort.
-        first_column = key_columns[0][indexes]
-        indexes = indexes[first_column <= np.partition(first_column, count)[count]]
-    keys = np.array([column[indexes] for column in key_columns])
-    # lexsort takes the most significant column last.
-    order = np.lexsort(keys[::-1])[:count]
-    return [tuple(key) for key in keys.T[order].tolist()]
+    """Narrow the rows column by column, which takes linear time even when most of them tie."""
+    selected: list[int] = []
+    tied = np.flatnonzero(_mark_keys_after(key_columns, after))
+    for column in key_columns:
+        missing_count = count - len(selected)
+        if len(tied) <= missing_count:
+            break
+        values = column[tied]
+        cutoff = np.partition(values, missing_count - 1)[missing_count - 1]
+        selected.extend(tied[values < cutoff])
+        tied = tied[values == cutoff]
+    selected.extend(tied)
+    return sorted(tuple(column.item(index) for column in key_columns) for index in selected)
 
 
 def _mark_keys_after(key_columns: list[IntegerArray], after: SortKey | None) -> NDArray[np.bool_]:

@@ -10,12 +10,12 @@ from forecost.errors import InvalidFieldsError
 from forecost.estimates.schemas import ServiceResponse
 from forecost.providers.cursors import SortKey, decode_cursor, encode_cursor
 from forecost.search.area import SearchArea
+from forecost.search.area_prices import AreaPrices
 from forecost.search.cost_series import CostSeries
 from forecost.search.cost_summary import summarize_costs
 from forecost.search.matches import Matches, find_specialty_matches, prepare_search_transaction
 from forecost.search.name_search import find_name_matches
 from forecost.search.ordering import PageRequest, select_page
-from forecost.search.priced_matches import PricedMatches
 from forecost.search.rows import load_rows
 from forecost.search.schemas import (
     GroupMember,
@@ -82,10 +82,12 @@ def _search_service(
     member_plan: MemberPlan,
 ) -> _Results:
     matches = find_specialty_matches(service.specialty_codes, area, query)
-    priced_matches = PricedMatches(matches, service, area, member_plan)
-    page = select_page(matches, request, priced_matches.all_series)
-    rows = priced_matches.load_quoted_rows(page)
-    return _Results(rows, page.last_key, len(matches.provider_ids), priced_matches.all_series)
+    prices = AreaPrices(service, area, member_plan)
+    needs_costs = request.after is None or request.sort is SortOrder.COST
+    all_series = prices.build_cost_series(matches) if needs_costs else []
+    page = select_page(matches, request, all_series)
+    rows = prices.load_quoted_rows(page)
+    return _Results(rows, page.last_key, len(matches.provider_ids), all_series)
 
 
 def _search_specialty(

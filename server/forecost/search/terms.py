@@ -10,6 +10,9 @@ from forecost.catalog.matching import (
 from forecost.catalog.models import Service, ServiceGroup, Specialty
 from forecost.search.schemas import CatalogItem, ProviderSearchQuery, SearchKind
 
+# Synonyms are stored in lowercase, so an abbreviation such as "ob gyn" cannot be displayed.
+MAXIMUM_ABBREVIATION_LENGTH = 6
+
 
 def resolve_term(query: ProviderSearchQuery) -> Service | Specialty | None:
     """Prefer `term_code`, which a bookmark can hold after the catalog has dropped it."""
@@ -49,11 +52,12 @@ def build_service_item(item: Service | ServiceGroup) -> CatalogItem:
 
 
 def build_specialty_item(specialty: Specialty) -> CatalogItem:
+    names = (name for name in specialty.synonyms if len(name) > MAXIMUM_ABBREVIATION_LENGTH)
     return CatalogItem(
         kind=SearchKind.SPECIALTY,
         code=specialty.code,
         label=specialty.label,
-        description=", ".join(specialty.synonyms[:2]).capitalize(),
+        description=next(names, "").capitalize(),
         synonyms=specialty.synonyms,
         category=None,
         provider_type=None,

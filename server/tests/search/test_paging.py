@@ -31,7 +31,7 @@ def test_cursor_survives_an_import_that_removes_its_provider(member, load_provid
     assert [row["npi"] for row in page["items"]] == ["26"]
 
 
-@pytest.mark.parametrize("template", ["A{}", "{:.20}", "é.é", "25"])
+@pytest.mark.parametrize("template", ["A{}", "{}=", "{:.20}", "é.é", "25"])
 def test_altered_cursor_is_refused(member, cursor, template):
     response = send_search(member, "specialty", "cardiology", cursor=template.format(cursor))
 

@@ -1,4 +1,4 @@
-"""The providers of one service in an area, with the member's cost at each."""
+"""Applies a member's plan to the prices of one service in an area."""
 
 from dataclasses import replace
 
@@ -15,17 +15,17 @@ from forecost.search.rows import load_rows
 from forecost.search.schemas import ProviderRow
 
 
-class PricedMatches:
-    def __init__(
-        self, matches: Matches, service: Service, area: SearchArea, member_plan: MemberPlan
-    ) -> None:
+class AreaPrices:
+    def __init__(self, service: Service, area: SearchArea, member_plan: MemberPlan) -> None:
         self._service = service
         # An import can have finished since `member_plan` was read.
         self._member_plan = replace(member_plan, prices_as_of=get_prices_as_of(area.network_id))
-        groups = find_price_groups(service.code, area)
+        self._groups = find_price_groups(service.code, area)
         # The median covers the whole area, so that a filter changes no price level.
-        self.median_cents = calculate_median_cents(groups)
-        self.all_series = [CostSeries(group, matches, member_plan) for group in groups]
+        self.median_cents = calculate_median_cents(self._groups)
+
+    def build_cost_series(self, matches: Matches) -> list[CostSeries]:
+        return [CostSeries(group, matches, self._member_plan) for group in self._groups]
 
     def load_quoted_rows(self, page: MatchPage) -> list[ProviderRow]:
         network_id = self._member_plan.network_id
