@@ -1,6 +1,6 @@
 """Applies the cost formula to successive visits that share one running balance."""
 
-from collections import Counter
+from collections import defaultdict
 from collections.abc import Iterable
 from decimal import Decimal
 from typing import NamedTuple
@@ -32,7 +32,7 @@ class VisitSequence:
     ) -> None:
         self._member_plan = member_plan
         self._condition = condition
-        self._visit_counts = Counter[BenefitCategory]()
+        self._visit_counts: dict[BenefitCategory, int] = defaultdict(int)
         self.balances = (
             opening_balances.second_tier
             if condition is AlternativeCondition.SECOND_TIER
