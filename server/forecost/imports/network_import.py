@@ -1,8 +1,6 @@
 """Imports a network's providers and prices."""
 
-from collections import Counter
-
-from forecost.errors import SourceError
+from forecost.imports.completeness import get_entry_counts, require_complete_directory
 from forecost.imports.configuration.schema import NetworkConfig
 from forecost.imports.directories.entries import ReadContext
 from forecost.imports.directories.entry_file import EntryFile, write_entry_file
@@ -15,11 +13,7 @@ from forecost.imports.fingerprints import calculate_fingerprint
 from forecost.imports.insurer_import import REVIEWS_DATASET, get_network
 from forecost.imports.network_tables.loading import replace_network_data
 from forecost.imports.rates.network_rates import open_network_rates
-from forecost.imports.runs import ImportResult, ImportRun, describe_sources, get_or_create_status
-
-ENTRY_COUNT_KEY = "directory entries"
-# A directory of this size that loses half of its entries is more likely incomplete than correct.
-LARGE_DIRECTORY_ENTRY_COUNT = 1000
+from forecost.imports.runs import ImportResult, ImportRun, get_or_create_status
 
 
 def get_dataset_name(network: NetworkConfig) -> str:
@@ -34,7 +28,7 @@ def import_network(network: NetworkConfig, run: ImportRun) -> ImportResult | Non
     run.start_step("reading the directory", network.directory.sources)
     context = create_read_context(run.downloader, run.discards)
     with write_entry_file(read_directory(run.insurer, network, context)) as entry_file:
-        _require_complete_directory(network, run, entry_file.entry_count)
+        require_complete_directory(network.directory, entry_file, run)
         # Only its content shows whether the directory of a FHIR server changed.
         if fingerprint and network.directory.format.is_fhir_server:
             fingerprint += entry_file.digest
@@ -49,27 +43,6 @@ def _calculate_file_fingerprint(network: NetworkConfig, run: ImportRun) -> str |
     parameters = (network, reviews_imported_at and reviews_imported_at.timestamp())
     files = network.rate_files + list_directory_files(network.directory)
     return calculate_fingerprint(run.downloader, files, parameters)
-
-
-def _require_complete_directory(network: NetworkConfig, run: ImportRun, entry_count: int) -> None:
-    previous_count = 0 if run.is_forced else run.status.kept_counts.get(ENTRY_COUNT_KEY, 0)
-    if entry_count == 0:
-        cause = "the directory lists no current provider of this network"
-    elif previous_count >= LARGE_DIRECTORY_ENTRY_COUNT and entry_count < previous_count / 2:
-        cause = (
-            f"the directory shrank from {previous_count:,} to {entry_count:,} entries;"
-            " if that is correct, sync with --force"
-        )
-    else:
-        return
-    raise SourceError(
-        describe_sources(network.directory.sources), cause + _describe_discards(run.discards)
-    )
-
-
-def _describe_discards(discards: Counter[str]) -> str:
-    reasons = "; ".join(f"{reason}: {count:,}" for reason, count in discards.most_common(3))
-    return f" (discarded {reasons})" if reasons else ""
 
 
 def _store_network(
@@ -93,7 +66,7 @@ def _store_network(
             requires_prices=bool(network.rate_files),
         )
     kept_counts = {
-        ENTRY_COUNT_KEY: entry_file.entry_count,
+        **get_entry_counts(entry_file),
         "providers": counts.provider_count,
         "prices": counts.price_count,
     }

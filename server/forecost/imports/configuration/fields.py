@@ -1,5 +1,6 @@
 """The field types of the insurers file."""
 
+import re
 from pathlib import Path
 from typing import Annotated, TypeVar
 from urllib.parse import urlsplit
@@ -39,6 +40,12 @@ def _extract_host(text: str) -> str:
     return get_host(text if "://" in text else f"https://{text}")
 
 
+def _validate_variable_name(name: str) -> str:
+    if not re.fullmatch(r"[A-Z_][A-Z0-9_]*", name):
+        raise ValueError("must name an environment variable in uppercase, not hold the secret")
+    return name
+
+
 def _remove_resource_type(reference: str) -> str:
     return reference.rpartition("/")[2]
 
@@ -52,8 +59,8 @@ OneOrMore = Annotated[list[Item], Field(min_length=1), BeforeValidator(_wrap_in_
 
 FhirId = Annotated[str, AfterValidator(_remove_resource_type)]
 Host = Annotated[str, AfterValidator(_extract_host)]
-Identifier = Annotated[str, Field(pattern=r"^[a-z0-9][a-z0-9_-]*$")]
+Identifier = Annotated[str, Field(pattern=r"^[A-Za-z0-9_-]+$")]
 PlanIdPrefix = Annotated[str, StringConstraints(to_upper=True)]
 ResolvedSource = Annotated[Source, PlainValidator(_resolve_source)]
 Url = Annotated[str, AfterValidator(_validate_url)]
-VariableName = Annotated[str, Field(pattern=r"^[A-Z_][A-Z0-9_]*$")]
+VariableName = Annotated[str, AfterValidator(_validate_variable_name)]

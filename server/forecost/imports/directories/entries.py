@@ -16,6 +16,7 @@ class DiscardReason(StrEnum):
     OUT_OF_NETWORK = "provider in another network"
     INACTIVE = "inactive provider"
     NOT_CURRENT = "provider whose participation ended or has not begun"
+    INVALID_PERIOD = "provider whose period is not written as YYYY-MM-DD"
     UNRESOLVED = "reference to a missing provider"
     NO_NPI = "provider without an NPI"
     NO_NAME = "provider without a name"
@@ -26,7 +27,7 @@ class DiscardReason(StrEnum):
 class DiscardedRecordError(Exception):
     """A directory record gives no entry."""
 
-    def __init__(self, reason: str) -> None:
+    def __init__(self, reason: DiscardReason) -> None:
         super().__init__(reason)
         self.reason = reason
 

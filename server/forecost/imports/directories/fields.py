@@ -9,7 +9,7 @@ import phonenumbers
 from babel.core import Locale, get_global
 
 from forecost.catalog.taxonomy import find_taxonomy_code
-from forecost.imports.dates import parse_date
+from forecost.imports.dates import detect_day_first, parse_date
 from forecost.imports.directories.capitalization import capitalize_text
 from forecost.providers.records import Gender
 
@@ -39,7 +39,7 @@ def parse_gender(text: str) -> Gender | None:
 @lru_cache(maxsize=16_384)
 def parse_update_date(text: str) -> date | None:
     try:
-        update_date = parse_date(text, is_day_first=False)
+        update_date = parse_date(text, detect_day_first([text]))
     except ValueError:
         return None
     return update_date if update_date.year in _PLAUSIBLE_UPDATE_YEARS else None

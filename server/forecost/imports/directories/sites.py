@@ -11,10 +11,10 @@ from forecost.geocoding.models import ZipCode
 from forecost.geocoding.places import Position, find_city_position, get_zip_positions
 from forecost.imports.directories.addresses import Address, format_building_address
 from forecost.imports.directories.geocoding_cache import CachingGeocoder
+from forecost.search.area import MILES_PER_DEGREE
 
 # 95% of facilities are within 7 miles of their ZIP code's center, but rural ZIP codes are large.
 MAXIMUM_PLAUSIBLE_MILES = 30
-_MILES_PER_DEGREE = 69.1
 
 
 class Site(NamedTuple):
@@ -79,4 +79,4 @@ def _is_near(position: Position, center: Position | None) -> bool:
         return False
     east_west_degrees = (position.lng - center.lng) * math.cos(math.radians(center.lat))
     degrees = math.hypot(position.lat - center.lat, east_west_degrees)
-    return degrees * _MILES_PER_DEGREE <= MAXIMUM_PLAUSIBLE_MILES
+    return degrees * MILES_PER_DEGREE <= MAXIMUM_PLAUSIBLE_MILES

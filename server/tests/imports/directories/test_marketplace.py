@@ -98,6 +98,7 @@ def test_spellings_of_insurers_give_the_same_entry(read_record, overrides):
     [
         ({"plans": [{"plan_id": "11111TX0020001"}]}, "another network"),
         ({"plans": [{"plan_id": PLAN_ID, "years": [2025, 2027]}]}, "ended or has not begun"),
+        ({"plans": [{"plan_id": PLAN_ID, "network_tier": "OUT-OF-NETWORK"}]}, "another network"),
         ({"npi": None}, "without an NPI"),
         ({"addresses": []}, "without an active address"),
         ({"addresses": "Austin"}, "invalid provider"),

@@ -52,7 +52,7 @@ def test_period_includes_its_first_and_last_day(read_doctor, period):
         (build_practitioner(active=False), "inactive"),
         (build_role(period={"end": "2026-06-14"}), "ended"),
         (build_role(period={"start": "2026-06-16"}), "has not begun"),
-        (build_role(period={"end": "soon"}), "invalid period"),
+        (build_role(period={"end": "07/01/2026"}), "YYYY-MM-DD"),
         (build_location(status="suspended"), "without an active address"),
         (build_role(location=[{"reference": "Location/absent"}]), "without an active address"),
         (build_role(practitioner=None), "missing provider"),

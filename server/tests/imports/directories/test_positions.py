@@ -41,7 +41,7 @@ def test_swapped_or_unsigned_coordinates_are_repaired(read_doctor, position):
     assert get_position(entry) == (*AUSTIN, False)
 
 
-@pytest.mark.parametrize("position", [None, KANSAS, (0, 0)])
+@pytest.mark.parametrize("position", [None, KANSAS, (0, 0), ("n/a", "n/a"), ("NaN", "NaN")])
 def test_missing_or_implausible_position_is_geocoded(read_doctor, geocoder, position):
     respond_with_position(geocoder, GEOCODED)
 

@@ -24,7 +24,7 @@ def test_sync_summarizes_kept_and_discarded_rows(run_command, write_directory):
     assert result.exit_code == 0
     assert result.output.splitlines()[-3:] == [
         "larkspur network ppo: imported",
-        "  kept directory entries: 1, providers: 1, prices: 1",
+        "  kept doctor entries: 0, facility entries: 1, providers: 1, prices: 1",
         "  discarded           1  inactive provider",
     ]
 
@@ -78,7 +78,7 @@ def test_status_shows_what_is_loaded_and_its_age(run_command, time_machine):
     assert result.exit_code == 0
     assert result.output.splitlines()[-4:] == [
         "larkspur network ppo: ok",
-        "  serving directory entries: 1, providers: 1, prices: 1",
+        "  serving doctor entries: 0, facility entries: 1, providers: 1, prices: 1",
         "  imported 2026-06-15 08:00 UTC, 3 days ago",
         "  last sync 2026-06-15 08:00 UTC, 3 days ago",
     ]

@@ -7,7 +7,7 @@ from unittest.mock import Mock
 import pytest
 from werkzeug import Response
 
-from forecost.imports import network_import
+from forecost.imports import completeness, network_import
 from tests.support.directories import build_affiliation, build_facility_directory
 from tests.support.downloads import limit_file_size
 from tests.support.rates import (
@@ -40,7 +40,7 @@ def assert_failure(run_command, get_served_dollars):
 
 @pytest.fixture
 def _shrink_directory(run_command, write_directory, monkeypatch):
-    monkeypatch.setattr(network_import, "LARGE_DIRECTORY_ENTRY_COUNT", 3)
+    monkeypatch.setattr(completeness, "MINIMUM_COMPARED_ENTRY_COUNT", 3)
     write_directory(build_facility_directory(NPI, SECOND_NPI, THIRD_NPI))
     run_command("sync")
     write_directory(build_facility_directory(NPI))
@@ -118,7 +118,7 @@ def test_empty_rate_file_keeps_the_previous_data(run_command, tmp_path, assert_f
 def test_directory_that_loses_half_keeps_the_previous_data(run_command, assert_failure):
     run_command("sync")
 
-    assert_failure("directory.ndjson", "shrank from 3 to 1 entries")
+    assert_failure("directory.ndjson", "facility entries fell from 3 to 1")
 
 
 @pytest.mark.usefixtures("_shrink_directory")

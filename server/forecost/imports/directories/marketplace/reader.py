@@ -66,7 +66,8 @@ class MarketplaceReader:
     def _require_current_plan(self, record: ProviderRecord) -> None:
         reason = DiscardReason.OUT_OF_NETWORK
         for plan in record.plans:
-            if plan.plan_id.strip().upper().startswith(self._plan_id_prefixes):
+            plan_id = plan.plan_id.strip().upper()
+            if plan_id.startswith(self._plan_id_prefixes) and plan.is_in_network:
                 if not plan.years or self._context.validity.today.year in plan.years:
                     return
                 reason = DiscardReason.NOT_CURRENT

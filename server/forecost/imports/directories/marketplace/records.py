@@ -1,8 +1,13 @@
 """The JSON objects of CMS's format for marketplace provider directories."""
 
+import re
+
 from forecost.imports.directories.decoding import Element
 
 Texts = tuple[str, ...] | str
+
+# Insurers name their own tiers. "NON-PREFERRED" is in network.
+_OUT_OF_NETWORK_TIER_PATTERN = re.compile(r"out.?of.?network|non.?participating", re.IGNORECASE)
 
 
 class IndexFile(Element, frozen=True):
@@ -27,7 +32,12 @@ class Office(Element, frozen=True):
 
 class PlanListing(Element, frozen=True):
     plan_id: str = ""
+    network_tier: str | int = ""
     years: tuple[int, ...] = ()
+
+    @property
+    def is_in_network(self) -> bool:
+        return not _OUT_OF_NETWORK_TIER_PATTERN.search(str(self.network_tier))
 
 
 class ProviderRecord(Element, frozen=True):

@@ -1,5 +1,6 @@
 """The FHIR data types that Plan-Net resources contain."""
 
+from forecost.geocoding.places import Position
 from forecost.imports.directories.decoding import Element
 
 
@@ -70,9 +71,15 @@ class PostalAddress(FhirElement, frozen=True):
     postal_code: str | int = ""
 
 
-class Position(FhirElement, frozen=True):
-    latitude: float = 0
-    longitude: float = 0
+class Coordinates(FhirElement, frozen=True):
+    latitude: float | str = ""
+    longitude: float | str = ""
+
+    def parse_position(self) -> Position | None:
+        try:
+            return Position(float(self.latitude), float(self.longitude))
+        except ValueError:
+            return None
 
 
 class Period(FhirElement, frozen=True):

@@ -1,17 +1,21 @@
 """Reads periods, phone numbers and new-patient status from Plan-Net resources."""
 
+import re
 from collections.abc import Iterable
+from contextlib import suppress
 from datetime import UTC, date, datetime
 from functools import lru_cache
 
 from dateutil import parser as date_parser
 
-from forecost.imports.directories.entries import DiscardedRecordError
+from forecost.imports.directories.entries import DiscardedRecordError, DiscardReason
 from forecost.imports.directories.fields import parse_phone
 from forecost.imports.directories.plan_net.datatypes import Extension, Period
 from forecost.imports.directories.plan_net.resources import Resource
 
 _IS_ACCEPTING_BY_CODE = {"newpt": True, "nopt": False, "existptonly": False, "existptfam": False}
+# FHIR puts the year first. In any other order, the day and the month are ambiguous.
+_FHIR_DATE_PATTERN = re.compile(r"\s*\d{4}")
 # A FHIR date can omit its month and day. The period then includes all of that year or month.
 _START_DEFAULT = datetime(2000, 1, 1, tzinfo=UTC)
 _END_DEFAULT = datetime(2000, 12, 31, tzinfo=UTC)
@@ -64,7 +68,7 @@ def _parse_bound(text: str, default: datetime) -> date | None:
 
 @lru_cache(maxsize=65_536)
 def _parse_partial_date(text: str, default: datetime) -> date:
-    try:
-        return date_parser.parse(text, default=default).date()
-    except (ValueError, OverflowError) as error:
-        raise DiscardedRecordError("provider with an invalid period") from error
+    if _FHIR_DATE_PATTERN.match(text):
+        with suppress(ValueError, OverflowError):
+            return date_parser.parse(text, default=default).date()
+    raise DiscardedRecordError(DiscardReason.INVALID_PERIOD)

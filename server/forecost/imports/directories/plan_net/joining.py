@@ -4,7 +4,6 @@ from collections.abc import Iterator
 from functools import lru_cache, partial
 from itertools import chain
 
-from forecost.geocoding.places import Position
 from forecost.imports.directories.addresses import normalize_address
 from forecost.imports.directories.entries import (
     DiscardedRecordError,
@@ -110,10 +109,10 @@ class ResourceJoiner:
         location = self._store.find_resource(Location, location_id)
         if location is None or location.status.lower() in ("inactive", "suspended"):
             return None
-        address, position = location.address, location.position
+        address = location.address
         site = self._context.locator.locate_address(
             normalize_address(address.line, address.city, address.state, address.postal_code),
-            Position(position.latitude, position.longitude) if position else None,
+            location.position.parse_position(),
         )
         if site is None:
             self._context.discards[DiscardReason.UNKNOWN_ADDRESS] += 1

@@ -10,6 +10,7 @@ from forecost.imports.directories.decoding import decode_record, describe_invali
 from forecost.imports.directories.plan_net.datatypes import (
     CodeableConcept,
     ContactPoint,
+    Coordinates,
     Extension,
     FhirElement,
     HumanName,
@@ -17,7 +18,6 @@ from forecost.imports.directories.plan_net.datatypes import (
     Issue,
     Meta,
     Period,
-    Position,
     PostalAddress,
     Qualification,
     Reference,
@@ -48,7 +48,7 @@ class Organization(Resource, frozen=True):
 class Location(Resource, frozen=True):
     status: str = "active"
     address: PostalAddress = PostalAddress()
-    position: Position | None = None
+    position: Coordinates = Coordinates()
 
 
 class HealthcareService(Resource, frozen=True):
