@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { useBookmark } from '@/hooks/useBookmark';
 import { useIsLive } from '@/hooks/useIsLive';
@@ -7,6 +7,7 @@ import { hasLeftNetwork, usePriceComparison, useProviderQuote } from '@/hooks/us
 import { buildProviderTarget } from '@/lib/bookmarkTargets';
 import { buildCostFromQuote } from '@/lib/providerCost';
 import { getPlanIdentity } from '@/lib/snapshots';
+import { markOutOfNetwork } from '@/stores/bookmarks';
 import { useLink } from '@/stores/link';
 
 /**
@@ -39,18 +40,23 @@ export function useProviderListing({ providerId, serviceCode, area }) {
 		() => (query.data && link?.planId ? buildListing(query.data, priceLevel, link) : null),
 		[query.data, priceLevel, link],
 	);
-	const bookmark = useBookmark(
-		buildProviderTarget(providerId, serviceCode),
-		isLive && freshListing,
-	);
+	const target = buildProviderTarget(providerId, serviceCode);
+	const bookmark = useBookmark(target, isLive && freshListing);
 	const snapshot = isLive ? null : bookmark.snapshot;
 	const listing = snapshot ?? freshListing ?? rowListing ?? null;
+	const isNotFound = hasLeftNetwork(query);
+
+	useEffect(() => {
+		if (isNotFound) {
+			markOutOfNetwork(target.id);
+		}
+	}, [isNotFound, target.id, bookmark.isBookmarked]);
 
 	return {
 		query,
 		listing,
 		isLive,
-		hasLeftNetwork: hasLeftNetwork(query),
+		hasLeftNetwork: isNotFound || listing?.provider.inNetwork === false,
 		isBookmarked: bookmark.isBookmarked,
 		toggleBookmark: () => bookmark.toggle(listing.provider.name, listing),
 	};

@@ -2,14 +2,23 @@ import { ESTIMATE_UNAVAILABLE } from '@/lib/estimateText';
 import { formatMoney, formatShortDate, joinDetails } from '@/lib/format';
 import { getProviderIcon } from '@/lib/providerText';
 
-function describeProviderBookmark({ snapshot: { provider, cost, savedAt } }) {
+function describeStatus({ provider, cost, savedAt }) {
+	if (!provider.inNetwork) {
+		return 'Not in your network';
+	}
+	if (cost && !cost.estimate?.isCovered) {
+		return cost.estimate ? 'Not covered' : ESTIMATE_UNAVAILABLE;
+	}
+	return `saved ${formatShortDate(savedAt)}`;
+}
+
+function describeProviderBookmark({ snapshot }) {
+	const { provider, cost } = snapshot;
 	const subject = cost ? cost.service.shortLabel : provider.specialties[0];
-	const status =
-		cost && !cost.estimate ? ESTIMATE_UNAVAILABLE : `saved ${formatShortDate(savedAt)}`;
 	return {
 		icon: getProviderIcon(provider.type),
-		subtitle: joinDetails(subject, status),
-		amount: cost?.estimate ? formatMoney(cost.estimate.yourCost) : null,
+		subtitle: joinDetails(subject, describeStatus(snapshot)),
+		amount: provider.inNetwork && cost?.estimate ? formatMoney(cost.estimate.yourCost) : null,
 	};
 }
 

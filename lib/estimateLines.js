@@ -1,5 +1,6 @@
 import { BENEFIT_CATEGORIES } from '@/constants/benefitCategories';
 import { formatMoney, formatPercent } from '@/lib/format';
+import { isBilledInTwoParts } from '@/lib/providerCost';
 
 /** @typedef {{ title: string, explanation: string, amount: string, color: string }} BreakdownRow */
 
@@ -19,9 +20,9 @@ const LINE_DESCRIBERS = {
 				: `Part of your ${formatMoney(baseAmount)} flat fee, as you never pay more than the price.`,
 		color: 'chart-copay',
 	}),
-	coinsurance: ({ baseAmount, coinsurancePct }, index) => ({
+	coinsurance: ({ baseAmount, coinsurancePct }, isFirstOfPart) => ({
 		title: `Coinsurance, ${formatPercent(coinsurancePct)}`,
-		explanation: `Your share of ${index > 0 ? 'the other ' : ''}${formatMoney(baseAmount)}.`,
+		explanation: `Your share of ${isFirstOfPart ? '' : 'the other '}${formatMoney(baseAmount)}.`,
 		color: 'chart-coinsurance',
 	}),
 	oop_max: ({ baseAmount }) => ({
@@ -29,7 +30,7 @@ const LINE_DESCRIBERS = {
 		explanation:
 			Number(baseAmount) === 0
 				? 'You’ve already paid the most you can this year.'
-				: `You have only ${formatMoney(baseAmount)} left to pay this year.`,
+				: `Your yearly maximum is ${formatMoney(baseAmount)} away, and you never pay past it.`,
 		color: 'success',
 	}),
 	not_covered: () => ({
@@ -42,9 +43,9 @@ const LINE_DESCRIBERS = {
 function describeZeroCost({ benefitCategory }, { yourCost }) {
 	return {
 		title: 'Covered in full',
-		explanation: `Your plan charges you nothing for ${BENEFIT_CATEGORIES[benefitCategory].noun}.`,
+		explanation: `You pay nothing for ${BENEFIT_CATEGORIES[benefitCategory].noun}.`,
 		amount: yourCost,
-		color: 'success',
+		color: 'track',
 	};
 }
 
@@ -57,15 +58,17 @@ export function describeMemberLines(quote, estimate) {
 	if (estimate.lines.length === 0) {
 		return [describeZeroCost(quote, estimate)];
 	}
-	const isBilledInTwoParts = quote.parts.some((part) => part.kind === 'facility');
-
 	return estimate.lines.map((line, index) => {
-		const row = LINE_DESCRIBERS[line.kind](line, index);
-		const feeName = isBilledInTwoParts && FEE_NAMES[line.benefitCategory];
+		const isFirstOfPart = estimate.lines[index - 1]?.benefitCategory !== line.benefitCategory;
+		const row = LINE_DESCRIBERS[line.kind](line, isFirstOfPart);
+		const feeName = isBilledInTwoParts(quote) && FEE_NAMES[line.benefitCategory];
 		const title = feeName ? `${row.title} (${feeName})` : row.title;
 		return { ...row, title, amount: line.amount };
 	});
 }
+
+// A bar that is all track would look like a skeleton.
+const getPlanColor = (yourCost) => (Number(yourCost) === 0 ? 'success' : 'track');
 
 /**
  * Returns the row of what the plan pays.
@@ -82,13 +85,13 @@ export function describePlanLine({ yourCost, planPays }, insurerName) {
 		title: 'Estimated plan payment',
 		explanation: `${insurerName} pays ${share}.`,
 		amount: planPays,
-		color: 'track',
+		color: getPlanColor(yourCost),
 	};
 }
 
 /** Returns the SegmentedBar segments that divide the price between the member and the plan. */
 export function getCostSegments(estimate) {
-	const planSegment = { value: estimate.planPays, color: 'track' };
+	const planSegment = { value: estimate.planPays, color: getPlanColor(estimate.yourCost) };
 	const portions = [
 		{ value: estimate.deductiblePortion, color: 'chart-deductible' },
 		{ value: estimate.copay, color: 'chart-copay' },

@@ -2,6 +2,7 @@ import { formatMoney } from '@/lib/format';
 
 export const ESTIMATE_UNAVAILABLE = 'Estimate unavailable';
 export const ESTIMATE_DISCLAIMER = 'An estimate, not a guarantee.';
+export const PREVENTIVE_CAVEAT = 'When billed as preventive care';
 
 const MISSING_FIGURE_MESSAGES = {
 	rule: 'Add your copay and coinsurance for this kind of care to see your cost.',
@@ -61,7 +62,7 @@ export function listCostCaveats({ service, quote, estimate }) {
 		return ['Not covered'];
 	}
 	const alternatives = estimate.alternatives.map(describeAlternative);
-	return service.preventiveCondition ? ['When billed as preventive care'] : alternatives;
+	return service.preventiveCondition ? [PREVENTIVE_CAVEAT] : alternatives;
 }
 
 /** Returns the row of a QuotedService that is the diagnostic or screening version of another. */

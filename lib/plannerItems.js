@@ -6,6 +6,7 @@ import { formatCount } from '@/lib/format';
  * @property {string} providerName
  * @property {string} serviceCode
  * @property {string} serviceLabel
+ * @property {boolean} isPreventive
  * @property {number} quantity
  */
 
@@ -31,6 +32,7 @@ export function buildPlannerItem(provider, service) {
 		providerName: provider.name,
 		serviceCode: service.code,
 		serviceLabel: service.label,
+		isPreventive: service.preventiveCondition !== null,
 		quantity: 1,
 	};
 }

@@ -19,11 +19,11 @@ const COMPLETE_PART_TITLES = {
 };
 
 const EXCLUSIONS = {
-	procedure: 'Anesthesia and pathology, which are billed separately.',
+	procedure: 'Anesthesia and pathology, billed separately.',
 	lab: 'A fee for taking the sample, and the visit that orders it.',
 	visit: 'Tests, shots or procedures during the visit.',
 };
-const DEFAULT_EXCLUSION = 'Other care on the same day, and the visit that orders it.';
+const DEFAULT_EXCLUSION = 'Any other care that you get on the day.';
 
 /** Returns the title and optional subtitle of a PricePart of `service`. */
 export function describePricePart(part, service) {

@@ -35,29 +35,43 @@ export function buildCostFromRow({ quote, estimate }, { service, benefitsFetched
 	return { service, quote, estimate, deductibleRemaining, asOf: benefitsFetchedAt, isStale };
 }
 
-function formatKnownValue(value, formatValue) {
-	return value === null || value === undefined ? null : formatValue(value);
+/** Returns whether the price is a facility fee and a physician's fee, each under its own rule. */
+export function isBilledInTwoParts(quote) {
+	return quote.parts.some((part) => part.kind === 'facility');
 }
 
 /**
- * Returns the rows of the cost card, with the plan's stated copay and coinsurance.
- * A figure that is unknown, or was removed from a snapshot, has no row.
- * @param {ProviderCost} cost A cost that has an estimate.
+ * Returns the figures that the plan states for a service.
+ * There are none for uncovered care, or once they were removed from a snapshot.
+ * @param {ProviderCost} cost
  */
-export function listCostFigures({ quote, estimate, deductibleRemaining }) {
-	const deductible =
-		quote.deductibleApplies === false
-			? NOT_APPLICABLE
-			: formatKnownValue(deductibleRemaining, formatMoney);
-	const benefitFigures = [
-		{ label: 'Remaining deductible', value: deductible },
-		{ label: 'Copay', value: formatKnownValue(quote.copay, formatMoney) },
-		{ label: 'Coinsurance', value: formatKnownValue(quote.coinsurancePct, formatPercent) },
-	];
+export function listBenefitFigures({ quote, estimate, deductibleRemaining }) {
+	if (!estimate?.isCovered || !estimate.lines) {
+		return [];
+	}
+	const suffix = isBilledInTwoParts(quote) ? ' (facility)' : '';
+	const deductible = deductibleRemaining && formatMoney(deductibleRemaining);
 
 	return [
-		{ label: 'Average price', value: formatMoney(quote.averagePrice) },
-		...(estimate.isCovered ? benefitFigures : []),
-		{ label: 'Estimated plan payment', value: formatMoney(estimate.planPays) },
-	].filter(({ value }) => value !== null);
+		{ label: 'Remaining deductible', value: quote.deductibleApplies ? deductible : NOT_APPLICABLE },
+		{ label: `Copay${suffix}`, value: formatMoney(quote.copay) },
+		{ label: `Coinsurance${suffix}`, value: formatPercent(quote.coinsurancePct) },
+	].filter(({ value }) => value);
+}
+
+/**
+ * Returns the rows of the cost card.
+ * @param {ProviderCost} cost A cost that has an estimate.
+ */
+export function listCostFigures(cost) {
+	return [
+		{ label: 'Average price', value: formatMoney(cost.quote.averagePrice) },
+		...listBenefitFigures(cost),
+		{ label: 'Estimated plan payment', value: formatMoney(cost.estimate.planPays) },
+	];
+}
+
+/** Returns whether the out-of-pocket maximum lowers the cost of `estimate`. */
+export function isCapped(estimate) {
+	return Boolean(estimate.lines?.some((line) => line.kind === 'oop_max'));
 }

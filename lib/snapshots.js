@@ -1,6 +1,6 @@
 /** Returns the plan of a link or of benefits, as a snapshot records it. */
-export function getPlanIdentity({ planId, planName, planYear }) {
-	return { planId, planName, planYear };
+export function getPlanIdentity({ planId, planYear }) {
+	return { planId, planYear };
 }
 
 /** Returns whether a snapshot's `plan` is the plan and plan year of `link`. */

@@ -8,6 +8,7 @@ export const storedPlannerItemSchema = z.object({
 	providerName: z.string(),
 	serviceCode: z.string(),
 	serviceLabel: z.string(),
+	isPreventive: z.boolean(),
 	quantity: z.int().min(1).max(MAX_QUANTITY),
 	position: z.int(),
 });

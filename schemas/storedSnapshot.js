@@ -5,7 +5,7 @@ export const timestamp = z.iso.datetime({ offset: true });
 
 export const snapshotFields = {
 	savedAt: timestamp,
-	plan: z.object({ planId: z.string(), planName: z.string(), planYear: z.number() }),
+	plan: z.object({ planId: z.string(), planYear: z.number() }),
 };
 
 export const costFields = {

@@ -46,6 +46,17 @@ export async function refreshSnapshot(id, content) {
 	}
 }
 
+/** Records in the snapshot of the bookmark `id`, if it exists, that its provider left the network. */
+export async function markOutOfNetwork(id) {
+	const snapshot = useBookmarksStore.getState().entries[id]?.snapshot;
+	if (snapshot) {
+		await refreshSnapshot(id, {
+			...snapshot,
+			provider: { ...snapshot.provider, inNetwork: false },
+		});
+	}
+}
+
 /** Removes the benefit figures from every snapshot, and keeps its estimate. */
 export function removeBookmarkBenefits() {
 	const { entries, saveEntry } = useBookmarksStore.getState();

@@ -3,7 +3,7 @@
 
 const FETCHED_AT = '2027-01-08T09:12:00Z';
 
-export const PLAN = { planId: 'silver', planName: 'Larkspur Silver PPO', planYear: 2027 };
+export const PLAN = { planId: 'silver', planYear: 2027 };
 
 export function buildProvider(overrides) {
 	return {
@@ -94,6 +94,7 @@ export function buildEstimate(overrides) {
 function buildQuotedBenefits(overrides) {
 	return {
 		...PLAN,
+		planName: 'Larkspur Silver PPO',
 		deductibleRemaining: '500.00',
 		resetsOn: '2028-01-01',
 		latestClaimDate: '2027-01-06',

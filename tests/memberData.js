@@ -7,23 +7,14 @@ import { useLinkStore } from '@/stores/link';
 import { addPlannerItem } from '@/stores/planner';
 import { loadUserData } from '@/stores/userData';
 import { buildProvider, buildQuoteResponse, buildService, PLAN } from '@/tests/estimateBuilders';
-
-export const USER_ID = 'user-1';
+import { buildLink, USER } from '@/tests/memberFixtures';
 
 export function storeLink(overrides) {
-	return useLinkStore.getState().saveEntry('current', {
-		...PLAN,
-		id: 'link-1',
-		insurerId: 'larkspur',
-		insurerName: 'Larkspur Health',
-		memberIdLast4: '4821',
-		status: 'linked',
-		...overrides,
-	});
+	return useLinkStore.getState().saveEntry('current', buildLink({ ...PLAN, ...overrides }));
 }
 
 export async function loadLinkedMember() {
-	await loadUserData(USER_ID);
+	await loadUserData(USER.id);
 	await storeLink();
 }
 

@@ -1,6 +1,8 @@
 // For tests that mock `@/api/providers`.
-import { ApiError } from '@/api/ApiError';
+import { waitFor } from '@testing-library/react-native';
+
 import { fetchComparison, fetchProviderServices, fetchQuote, fetchReviews } from '@/api/providers';
+import { queryClient } from '@/api/queryClient';
 import { buildQuoteResponse } from '@/tests/estimateBuilders';
 
 /** Answers the quote of the knee MRI, and every other request about its provider with no items. */
@@ -11,6 +13,7 @@ export function stubProviderApi() {
 	fetchReviews.mockResolvedValue({ items: [], nextCursor: null });
 }
 
-export function buildServerError(status, code) {
-	return new ApiError('server', { status, data: { code } });
+/** Waits until every request of the rendered screen has ended. */
+export function waitForRequests() {
+	return waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }

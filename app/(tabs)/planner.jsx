@@ -31,7 +31,7 @@ export default function PlannerScreen() {
 				<EmptyState
 					icon="calendar-outline"
 					title="Nothing planned yet."
-					message="Add the care you expect, and see one total that counts your deductible only once."
+					message="Add the care you expect, and see one total that counts your deductible once."
 				>
 					<Button label="Add your first service" onPress={openSheet} />
 				</EmptyState>

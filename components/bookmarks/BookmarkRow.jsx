@@ -28,7 +28,7 @@ export const BookmarkRow = memo(function BookmarkRow({ bookmark }) {
 			title={bookmark.title}
 			subtitle={subtitle}
 			amount={amount}
-			leading={<IconTile icon={icon} />}
+			leading={<IconTile icon={icon} className="narrow:hidden" />}
 			hasChevron={!amount}
 			onPress={() => router.push(getBookmarkHref(bookmark))}
 			onDelete={() => removeBookmark(bookmark.id).catch(reportFailedSave)}

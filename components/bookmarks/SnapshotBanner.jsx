@@ -20,7 +20,7 @@ export function SnapshotBanner({ snapshot: { plan, savedAt }, onRetry }) {
 			{!isLinkedPlan(plan, link) && (
 				<Banner
 					title="This is from another plan."
-					message={`You saved it under ${plan.planName} (${plan.planYear}). Your costs and network may differ now.`}
+					message="Your costs and network may differ now."
 				/>
 			)}
 		</>

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { CallSheet } from '@/components/breakdown/CallSheet';
@@ -5,10 +6,12 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionHeading } from '@/components/ui/section-heading';
+import { getProviderHref } from '@/lib/providerRoutes';
+import { getProviderIcon } from '@/lib/providerText';
 
 export function BookingSection({ response }) {
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
-	const { service, quote } = response;
+	const { provider, service, quote } = response;
 
 	return (
 		<>
@@ -34,6 +37,13 @@ export function BookingSection({ response }) {
 					leading={<IconTile icon="chatbubble-ellipses-outline" />}
 					hasChevron
 					onPress={() => setIsSheetOpen(true)}
+				/>
+				<ListRow
+					title={provider.name}
+					subtitle={provider.address}
+					leading={<IconTile icon={getProviderIcon(provider.type)} />}
+					hasChevron
+					onPress={() => router.push(getProviderHref(provider.id, { service: service.code }))}
 				/>
 			</ListGroup>
 			<CallSheet response={response} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />

@@ -38,7 +38,7 @@ export function Breakdown({ query }) {
 			<OtherCosts response={response} />
 			<PriceParts service={service} quote={quote} />
 			<BookingSection response={response} />
-			<SourcesSection quote={quote} benefits={benefits} />
+			<SourcesSection response={response} />
 		</>
 	);
 }

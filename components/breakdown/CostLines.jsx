@@ -6,7 +6,9 @@ import { Card } from '@/components/ui/card';
 import { SegmentedBar } from '@/components/ui/segmented-bar';
 import { Separator } from '@/components/ui/separator';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useThemeColors } from '@/hooks/useThemeColors';
+import { cn } from '@/lib/cn';
 import { describeMemberLines, describePlanLine, getCostSegments } from '@/lib/estimateLines';
 import { formatMoney } from '@/lib/format';
 import { useLink } from '@/stores/link';
@@ -20,7 +22,7 @@ export function CostLines({ service, quote, estimate }) {
 		<>
 			<View className="flex-row flex-wrap items-end justify-between gap-x-3">
 				<LeadingAmount label="Your estimated cost" amount={estimate.yourCost} />
-				<View accessible aria-label={`Average price: ${price}`} className="items-end pb-1">
+				<View accessible aria-label={`Average price: ${price}`} className="ml-auto items-end pb-1">
 					<Text variant="note">Average price</Text>
 					<Text className="font-bold text-xl">{price}</Text>
 				</View>
@@ -40,6 +42,7 @@ export function CostLines({ service, quote, estimate }) {
 
 function CostLine({ title, explanation, amount, color }) {
 	const colors = useThemeColors();
+	const isLargeText = useIsLargeText();
 
 	return (
 		<View
@@ -52,11 +55,13 @@ function CostLine({ title, explanation, amount, color }) {
 				style={{ backgroundColor: colors[color] }}
 			/>
 			<View className="flex-1">
-				<View className="flex-row justify-between gap-3">
-					<Text variant="strong" className="shrink">
+				<View className={cn(!isLargeText && 'flex-row justify-between gap-2')}>
+					<Text variant="strong" className="shrink narrow:text-md">
 						{title}
 					</Text>
-					<Text variant="strong">{formatMoney(amount)}</Text>
+					<Text variant="strong" className="narrow:text-md">
+						{formatMoney(amount)}
+					</Text>
 				</View>
 				<Text variant="note">{explanation}</Text>
 			</View>

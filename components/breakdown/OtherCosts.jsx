@@ -23,7 +23,7 @@ export function OtherCosts({ response: { counterpart, costAfterReset, benefits }
 			{counterpart && (
 				<ListRow
 					{...describeCounterpart(counterpart)}
-					leading={<IconTile icon="git-compare-outline" />}
+					leading={<IconTile icon="pulse-outline" />}
 					hasChevron
 					onPress={() => openBreakdown(counterpart.service)}
 				/>

@@ -9,15 +9,18 @@ import { Text } from '@/components/ui/text';
 import { TextLink } from '@/components/ui/text-link';
 import { formatAsOf } from '@/lib/format';
 import { listEstimateSources } from '@/lib/priceText';
+import { buildCostFromQuote, listBenefitFigures } from '@/lib/providerCost';
 
-export function SourcesSection({ quote, benefits }) {
+export function SourcesSection({ response }) {
+	const { quote, benefits } = response;
+	const benefitFigures = listBenefitFigures(buildCostFromQuote(response));
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 
 	return (
 		<>
 			<SectionHeading title="About this estimate" />
 			<Card className="gap-2">
-				<FigureList figures={listEstimateSources(quote, benefits)} />
+				<FigureList figures={[...benefitFigures, ...listEstimateSources(quote, benefits)]} />
 				<Separator />
 				<Text variant="note">
 					{formatAsOf(benefits.fetchedAt)}. This is an estimate for the member who linked the plan,

@@ -6,6 +6,7 @@ import { FigureList } from '@/components/estimates/FigureList';
 import { LeadingAmount } from '@/components/estimates/LeadingAmount';
 import { MissingFigureBanner } from '@/components/estimates/MissingFigureBanner';
 import { PriceLevelBadge } from '@/components/providers/PriceLevelBadge';
+import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { SegmentedBar } from '@/components/ui/segmented-bar';
@@ -14,7 +15,7 @@ import { Text } from '@/components/ui/text';
 import { getCostSegments } from '@/lib/estimateLines';
 import { describeMissingPrice, ESTIMATE_UNAVAILABLE } from '@/lib/estimateText';
 import { joinDetails } from '@/lib/format';
-import { listCostFigures } from '@/lib/providerCost';
+import { isCapped, listCostFigures } from '@/lib/providerCost';
 
 /** The summary of a ProviderCost. The breakdown is offered only while `isLive`. */
 export function CostCard({ cost, priceLevel, isLive, onOpenBreakdown }) {
@@ -34,6 +35,13 @@ export function CostCard({ cost, priceLevel, isLive, onOpenBreakdown }) {
 				<>
 					<SegmentedBar segments={getCostSegments(estimate)} />
 					<EstimateConditions service={service} estimate={estimate} />
+					{isCapped(estimate) && (
+						<Banner
+							tone="success"
+							icon="shield-checkmark"
+							message="Your out-of-pocket maximum caps this cost."
+						/>
+					)}
 					<FigureList figures={listCostFigures(cost)} />
 				</>
 			) : (

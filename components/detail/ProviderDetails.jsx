@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { SnapshotBanner } from '@/components/bookmarks/SnapshotBanner';
 import { CostCard } from '@/components/detail/CostCard';
+import { FindProviderButton } from '@/components/detail/FindProviderButton';
 import { ProviderActions } from '@/components/detail/ProviderActions';
 import { ProviderFacts } from '@/components/detail/ProviderFacts';
 import { ProviderHeading } from '@/components/detail/ProviderHeading';
@@ -9,7 +10,6 @@ import { ProviderLocation } from '@/components/detail/ProviderLocation';
 import { ReviewsSection } from '@/components/detail/ReviewsSection';
 import { ServicesSection } from '@/components/detail/ServicesSection';
 import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useProviderParams } from '@/hooks/useProviderParams';
 import { formatDate } from '@/lib/format';
@@ -67,7 +67,8 @@ function LeftNetworkBanner() {
 			icon="alert-circle"
 			title="Your plan doesn’t list this provider now."
 			message="Care here could cost much more."
-			action={<Button label="Search" size="small" onPress={() => router.push('/search')} />}
+			action={<FindProviderButton size="small" />}
+			className="flex-col items-stretch"
 		/>
 	);
 }

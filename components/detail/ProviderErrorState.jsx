@@ -1,7 +1,5 @@
-import { router } from 'expo-router';
-
+import { FindProviderButton } from '@/components/detail/FindProviderButton';
 import { PlanErrorState } from '@/components/status/PlanErrorState';
-import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { hasLeftNetwork } from '@/hooks/useProviderQueries';
 
@@ -16,7 +14,7 @@ export function ProviderErrorState({ query, subject }) {
 			title="Not in your network"
 			message="Your plan doesn’t list this provider now, so care there could cost much more."
 		>
-			<Button label="Find another provider" onPress={() => router.push('/search')} />
+			<FindProviderButton />
 		</EmptyState>
 	);
 }

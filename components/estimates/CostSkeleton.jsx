@@ -2,12 +2,11 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Skeleton } from '@/components/ui/skeleton';
-import { cn } from '@/lib/cn';
 
 /** The placeholder of a card with an amount, a bar and `rowCount` figures. */
-export function CostSkeleton({ rowCount, className }) {
+export function CostSkeleton({ rowCount, style }) {
 	return (
-		<Card className={cn('gap-3.5', className)}>
+		<Card className="gap-3.5" style={style}>
 			<Skeleton className="w-1/2" />
 			<Skeleton className="h-9 w-3/5" />
 			<Skeleton className="h-2" />

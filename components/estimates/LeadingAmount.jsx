@@ -13,7 +13,11 @@ export function LeadingAmount({ label, amount, badge }) {
 				</Text>
 				{badge}
 			</View>
-			<Text variant="amount" aria-label={`${label}: ${formatMoney(amount)}`}>
+			<Text
+				variant="amount"
+				className="narrow:text-3xl"
+				aria-label={`${label}: ${formatMoney(amount)}`}
+			>
 				{formatMoney(amount)}
 			</Text>
 		</View>

@@ -2,11 +2,11 @@ import { useState } from 'react';
 
 import { SnapshotBanner } from '@/components/bookmarks/SnapshotBanner';
 import { EstimateFootnote } from '@/components/estimates/EstimateFootnote';
-import { MissingTotal } from '@/components/planner/MissingTotal';
 import { PlannerBalances } from '@/components/planner/PlannerBalances';
 import { PlannerList } from '@/components/planner/PlannerList';
-import { PlannerTotal } from '@/components/planner/PlannerTotal';
+import { TotalSection } from '@/components/planner/TotalSection';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Text } from '@/components/ui/text';
 import { usePlannerEstimate } from '@/hooks/usePlannerEstimate';
 import { formatDate } from '@/lib/format';
 
@@ -24,10 +24,14 @@ export function Planner({ items }) {
 		<>
 			{snapshot && !isLive && <SnapshotBanner snapshot={snapshot} onRetry={query.refetch} />}
 			<SegmentedControl label="When" options={periodOptions} value={period} onChange={setPeriod} />
-			{estimate ? (
-				<PlannerTotal estimate={estimate} isStale={snapshot.isStale || !isLive} />
-			) : (
-				<MissingTotal isLoading={isLive} onRetry={query.refetch} />
+			<TotalSection
+				estimate={estimate}
+				isLive={isLive}
+				isStale={snapshot?.isStale}
+				onRetry={query.refetch}
+			/>
+			{period === 'afterReset' && (
+				<Text variant="note">If your benefits and these prices stay the same.</Text>
 			)}
 			<PlannerList items={items} estimate={estimate} />
 			{estimate && <PlannerBalances estimate={estimate} />}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { addToPlanner } from '@/components/planner/addToPlanner';
 import { QuantityStepper } from '@/components/planner/QuantityStepper';
 import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
 import { usePlannerEstimate } from '@/hooks/usePlannerEstimate';
 import { buildPlannerItem, getItemKey } from '@/lib/plannerItems';
 import { usePlannerItems, usePlannerStore } from '@/stores/planner';
@@ -31,13 +32,18 @@ function PlannedItemControls({ item }) {
 	usePlannerEstimate(usePlannerItems());
 
 	return (
-		<View className="flex-row flex-wrap gap-2">
-			<QuantityStepper item={item} className="min-h-[50px] bg-card" />
-			<Button
-				label="View planner"
-				className="grow px-3"
-				onPress={() => router.dismissTo('/planner')}
-			/>
-		</View>
+		<>
+			<Text variant="note" aria-live="polite">
+				In your planner. How many will you need?
+			</Text>
+			<View className="flex-row flex-wrap gap-2">
+				<QuantityStepper item={item} className="min-h-[50px] bg-card" />
+				<Button
+					label="View planner"
+					className="grow px-3"
+					onPress={() => router.dismissTo('/planner')}
+				/>
+			</View>
+		</>
 	);
 }

@@ -5,6 +5,7 @@ import { reportFailedSave } from '@/components/status/reportFailedSave';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { TONES } from '@/components/ui/tones';
+import { PREVENTIVE_CAVEAT } from '@/lib/estimateText';
 import { formatMoney } from '@/lib/format';
 import { listItemNotes } from '@/lib/plannerItems';
 import { getBreakdownHref } from '@/lib/providerRoutes';
@@ -18,14 +19,15 @@ export function PlannerRow({ item, index, itemEstimate }) {
 
 	return (
 		<DeletableRow
-			title={quantity > 1 ? `${serviceLabel} × ${quantity}` : serviceLabel}
+			title={quantity > 1 ? `${serviceLabel}\u00a0×\u00a0${quantity}` : serviceLabel}
 			subtitle={providerName}
 			amount={amount}
-			leading={<IconTile label={index + 1} />}
+			leading={<IconTile label={index + 1} className="narrow:h-7 narrow:w-7" />}
 			hasChevron={!amount}
 			onPress={() => router.push(getBreakdownHref(providerId, { service: serviceCode }))}
 			onDelete={() => removePlannerItem(item).catch(reportFailedSave)}
 		>
+			{item.isPreventive && <Text variant="note">{PREVENTIVE_CAVEAT}</Text>}
 			{notes.map(({ text, tone }) => (
 				<Text key={text} variant="note" className={TONES[tone].text}>
 					{text}

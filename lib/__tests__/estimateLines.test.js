@@ -14,7 +14,12 @@ describe('describeMemberLines', () => {
 			'50.00',
 			'Part of your $50.00 flat fee, as you never pay more than the price.',
 		],
-		['oop_max', '-380.00', '300.00', 'You have only $300.00 left to pay this year.'],
+		[
+			'oop_max',
+			'-380.00',
+			'300.00',
+			'Your yearly maximum is $300.00 away, and you never pay past it.',
+		],
 		['oop_max', '-680.00', '0.00', 'You’ve already paid the most you can this year.'],
 	])('explains a %s line of %s against %s', (kind, amount, baseAmount, explanation) => {
 		const rows = describeLines([buildLine(kind, amount, baseAmount)]);

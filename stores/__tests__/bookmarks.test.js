@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { MAX_BOOKMARK_COUNT, refreshSnapshot, useBookmarksStore } from '@/stores/bookmarks';
 import { loadUserData, removeBenefitFigures } from '@/stores/userData';
-import { bookmarkProvider, bookmarkProviders, loadLinkedMember, USER_ID } from '@/tests/memberData';
+import { bookmarkProvider, bookmarkProviders, loadLinkedMember } from '@/tests/memberData';
+import { USER } from '@/tests/memberFixtures';
 
 const listBookmarks = () => Object.values(useBookmarksStore.getState().entries);
 
@@ -12,7 +13,7 @@ test('a bookmark and its snapshot survive a restart', async () => {
 	await bookmarkProvider();
 	const expectedBookmarks = listBookmarks();
 
-	await loadUserData(USER_ID);
+	await loadUserData(USER.id);
 
 	expect(listBookmarks()).toEqual(expectedBookmarks);
 });
@@ -49,7 +50,7 @@ test('an unreadable bookmark does not hide the readable ones', async () => {
 	const { keyPrefix } = useBookmarksStore.getState();
 	await AsyncStorage.setItem(`${keyPrefix}broken`, '{"target":"provider","snapshot":{}}');
 
-	await loadUserData(USER_ID);
+	await loadUserData(USER.id);
 
 	expect(listBookmarks()).toMatchObject([{ title: 'Barton Creek Radiology' }]);
 });
@@ -64,7 +65,7 @@ test('removing benefit figures leaves only the price and the estimate in storage
 	await bookmarkProvider();
 
 	await removeBenefitFigures();
-	await loadUserData(USER_ID);
+	await loadUserData(USER.id);
 
 	expect(listBookmarks()[0].snapshot.cost).toEqual({
 		service: expect.any(Object),

@@ -5,7 +5,8 @@ import { buildPlannerSnapshot } from '@/lib/snapshots';
 import { movePlannerItem, usePlannerItems, usePlannerSnapshotStore } from '@/stores/planner';
 import { loadUserData, removeBenefitFigures } from '@/stores/userData';
 import { buildPlannerResponse } from '@/tests/estimateBuilders';
-import { loadLinkedMember, planService, USER_ID } from '@/tests/memberData';
+import { loadLinkedMember, planService } from '@/tests/memberData';
+import { USER } from '@/tests/memberFixtures';
 
 function listServiceCodes() {
 	return renderHook(usePlannerItems).result.current.map((item) => item.serviceCode);
@@ -23,7 +24,7 @@ test('a new order survives a restart', async () => {
 	await planServices(['73721', '29881', '97110']);
 
 	await movePlannerItem(2, 1);
-	await loadUserData(USER_ID);
+	await loadUserData(USER.id);
 
 	expect(listServiceCodes()).toEqual(['73721', '97110', '29881']);
 });
@@ -43,7 +44,7 @@ test('removing benefit figures keeps the stored total without its balances', asy
 	await usePlannerSnapshotStore.getState().saveEntry('current', snapshot);
 
 	await removeBenefitFigures();
-	await loadUserData(USER_ID);
+	await loadUserData(USER.id);
 
 	expect(usePlannerSnapshotStore.getState().entries.current).toMatchObject({
 		thisYear: { yourCost: '680.00', deductibleAfter: null, oopMaxAfter: null },

@@ -8,12 +8,10 @@ import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { StackHeader } from '@/components/ui/stack-header';
 import { StaleBadge } from '@/components/ui/stale-badge';
+import { DEBOUNCE_MS, MAX_TERM_LENGTH } from '@/constants/search';
 import { useBenefits } from '@/hooks/useBenefits';
 import { useProviderParams } from '@/hooks/useProviderParams';
 import { useProviderQuote, useProviderServices } from '@/hooks/useProviderQueries';
-
-const DEBOUNCE_MS = 300;
-const MAX_TERM_LENGTH = 80;
 
 export default function ProviderServicesScreen() {
 	const { providerId } = useProviderParams();

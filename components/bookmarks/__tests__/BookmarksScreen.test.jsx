@@ -35,6 +35,14 @@ test('shows a provider with its service and saved estimate', async () => {
 	expect(getProviderRow()).toHaveTextContent(/Knee MRI · saved .*\$680\.00/);
 });
 
+test('shows no estimate for a provider who has left the network', async () => {
+	await bookmarkProvider({ inNetwork: false });
+
+	renderWithProviders(<BookmarksScreen />);
+
+	expect(getProviderRow()).toHaveTextContent(/Not in your network$/);
+});
+
 test('reopens a search from its own parameters', async () => {
 	await addBookmark(buildSearchTarget(buildSearch()), 'Knee MRI');
 	renderWithProviders(<BookmarksScreen />);

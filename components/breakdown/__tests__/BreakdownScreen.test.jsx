@@ -13,8 +13,9 @@ import {
 	buildService,
 } from '@/tests/estimateBuilders';
 import { loadLinkedMember } from '@/tests/memberData';
-import { buildServerError, stubProviderApi } from '@/tests/providerApi';
+import { stubProviderApi, waitForRequests } from '@/tests/providerApi';
 import { renderWithProviders } from '@/tests/renderWithProviders';
+import { buildApiError } from '@/tests/stubApi';
 
 jest.mock('@/api/providers');
 jest.mock('expo-router', () => ({
@@ -27,6 +28,7 @@ async function renderBreakdown(overrides) {
 	fetchQuote.mockResolvedValue(buildQuoteResponse(overrides));
 	renderWithProviders(<BreakdownScreen />);
 	await screen.findByText('What the price includes');
+	await waitForRequests();
 }
 
 beforeEach(async () => {
@@ -131,7 +133,7 @@ test.each([
 });
 
 test('says when the provider has left the network', async () => {
-	fetchQuote.mockRejectedValue(buildServerError(404, 'provider_not_found'));
+	fetchQuote.mockRejectedValue(buildApiError(404, 'provider_not_found'));
 
 	renderWithProviders(<BreakdownScreen />);
 

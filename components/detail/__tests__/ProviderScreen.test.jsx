@@ -2,10 +2,18 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { fetchProviderServices, fetchQuote, fetchReviews } from '@/api/providers';
 import ProviderScreen from '@/app/providers/[id]/index';
-import { buildProvider, buildQuoteResponse, buildService } from '@/tests/estimateBuilders';
+import {
+	buildEstimate,
+	buildLine,
+	buildProvider,
+	buildQuoteResponse,
+	buildService,
+} from '@/tests/estimateBuilders';
 import { loadLinkedMember } from '@/tests/memberData';
-import { buildServerError, stubProviderApi } from '@/tests/providerApi';
+import { pressControl } from '@/tests/pressControl';
+import { stubProviderApi, waitForRequests } from '@/tests/providerApi';
 import { renderWithProviders } from '@/tests/renderWithProviders';
+import { buildApiError } from '@/tests/stubApi';
 
 jest.mock('@/api/providers');
 jest.mock('@/hooks/useBenefits', () => ({ useBenefits: () => ({ isStale: false }) }));
@@ -17,6 +25,7 @@ async function renderProvider(overrides) {
 	fetchQuote.mockResolvedValue(buildQuoteResponse(overrides));
 	const { adapters } = renderWithProviders(<ProviderScreen />);
 	await screen.findByText('In network');
+	await waitForRequests();
 	return adapters;
 }
 
@@ -24,8 +33,6 @@ function buildReviewPage(ids, nextCursor) {
 	const items = ids.map((id) => ({ id, stars: 5, text: `Review ${id}`, date: '2026-12-18' }));
 	return { items, nextCursor };
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 beforeEach(async () => {
 	stubProviderApi();
@@ -43,6 +50,14 @@ test.each([
 	await renderProvider();
 
 	expect(screen.getByLabelText(figure)).toBeOnTheScreen();
+});
+
+test('the cost card says when the out-of-pocket maximum caps the cost', async () => {
+	const lines = [buildLine('oop_max', '-380.00', '300.00')];
+
+	await renderProvider({ estimate: buildEstimate({ lines }) });
+
+	expect(screen.getByText('Your out-of-pocket maximum caps this cost.')).toBeOnTheScreen();
 });
 
 test('a service without a price reads "Estimate unavailable"', async () => {
@@ -67,7 +82,7 @@ test('a phone that cannot call shows the number', async () => {
 	const adapters = await renderProvider();
 	adapters.openUrl.mockRejectedValue(new Error('No dialer'));
 
-	await pressButton('Call');
+	await pressControl('Call');
 
 	expect(await screen.findByText('Couldn’t start a call to (512) 555-0142.')).toBeOnTheScreen();
 });
@@ -94,7 +109,7 @@ describe('reviews', () => {
 		fetchReviews.mockResolvedValueOnce(buildReviewPage(['3'], null));
 		await renderProvider();
 
-		await pressButton('More');
+		await pressControl('More');
 
 		await screen.findByText('Review 3');
 		expect(screen.getAllByText(/^Review \d/)).toHaveLength(3);
@@ -108,7 +123,7 @@ describe('reviews', () => {
 	});
 
 	test('an outage does not read as "No reviews yet"', async () => {
-		fetchReviews.mockRejectedValue(buildServerError(503));
+		fetchReviews.mockRejectedValue(buildApiError(503));
 
 		await renderProvider();
 
@@ -120,8 +135,8 @@ describe('Share', () => {
 	test('shares the image of the estimate card', async () => {
 		const adapters = await renderProvider();
 
-		await pressButton('Share');
-		await pressButton('Share image');
+		await pressControl('Share');
+		await pressControl('Share image');
 
 		expect(adapters.shareImage).toHaveBeenCalledWith({ current: expect.anything() });
 	});
@@ -129,8 +144,8 @@ describe('Share', () => {
 	test('shares the estimate as text', async () => {
 		const adapters = await renderProvider();
 
-		await pressButton('Share');
-		await pressButton('Share as text');
+		await pressControl('Share');
+		await pressControl('Share as text');
 
 		expect(adapters.shareText).toHaveBeenCalledWith(expect.stringContaining('$680.00'));
 	});
@@ -138,7 +153,7 @@ describe('Share', () => {
 	test('shares text at once when there is no estimate', async () => {
 		const adapters = await renderProvider({ quote: null, estimate: null });
 
-		await pressButton('Share');
+		await pressControl('Share');
 
 		expect(adapters.shareText).toHaveBeenCalledWith(expect.stringContaining('Barton Creek'));
 	});

@@ -3,8 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { fetchProvider, fetchProviderServices } from '@/api/providers';
 import ProviderServicesScreen from '@/app/providers/[id]/services';
 import { buildProvider, buildQuoteResponse, buildService } from '@/tests/estimateBuilders';
-import { buildServerError } from '@/tests/providerApi';
 import { renderWithProviders } from '@/tests/renderWithProviders';
+import { buildApiError } from '@/tests/stubApi';
 
 jest.mock('@/api/providers');
 jest.mock('@/hooks/useBenefits', () => ({ useBenefits: () => ({ isStale: false }) }));
@@ -42,7 +42,7 @@ test('says when no service matches the search text', async () => {
 });
 
 test('an outage does not read as an empty list', async () => {
-	fetchProviderServices.mockRejectedValue(buildServerError(503));
+	fetchProviderServices.mockRejectedValue(buildApiError(503));
 
 	renderWithProviders(<ProviderServicesScreen />);
 

@@ -6,6 +6,7 @@ import { fetchEstimates } from '@/api/estimates';
 import PlannerScreen from '@/app/(tabs)/planner';
 import { buildItemEstimate, buildPlannerResponse } from '@/tests/estimateBuilders';
 import { bookmarkProvider, loadLinkedMember, planService } from '@/tests/memberData';
+import { pressControl } from '@/tests/pressControl';
 import { renderWithProviders } from '@/tests/renderWithProviders';
 import { resetMemory } from '@/tests/resetMemory';
 
@@ -14,7 +15,6 @@ jest.mock('expo-router', () => ({}));
 
 const MRI_LABEL = 'Knee MRI, no contrast';
 
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 const findTotal = () => screen.findByLabelText(/^Your estimated total/);
 const queryTotal = () => screen.queryByLabelText(/^Your estimated total/);
 
@@ -25,6 +25,7 @@ async function renderPlannedMri() {
 }
 
 async function restartOffline() {
+	screen.unmount();
 	resetMemory();
 	onlineManager.setOnline(false);
 	fetchEstimates.mockRejectedValue(new ApiError('offline'));
@@ -43,8 +44,8 @@ test('adds a bookmarked service from the + button', async () => {
 	await bookmarkProvider();
 	renderWithProviders(<PlannerScreen />);
 
-	await pressButton('Add a service');
-	await pressButton(`Add ${MRI_LABEL} at Barton Creek Radiology`);
+	await pressControl('Add a service');
+	await pressControl(`Add ${MRI_LABEL} at Barton Creek Radiology`);
 
 	expect(await findTotal()).toHaveTextContent('$680.00');
 });
@@ -67,8 +68,8 @@ test('estimates the items again in their new order', async () => {
 	await planService({ code: '97110', label: 'Physical therapy' });
 	await renderPlannedMri();
 
-	await pressButton('Edit');
-	await pressButton(`Move ${MRI_LABEL} earlier`);
+	await pressControl('Edit');
+	await pressControl(`Move ${MRI_LABEL} earlier`);
 
 	const [items] = fetchEstimates.mock.lastCall;
 	expect(items.map((item) => item.serviceCode)).toEqual(['73721', '97110']);
@@ -77,8 +78,8 @@ test('estimates the items again in their new order', async () => {
 test('removes an item', async () => {
 	await renderPlannedMri();
 
-	await pressButton('Edit');
-	await pressButton(`Remove ${MRI_LABEL}`);
+	await pressControl('Edit');
+	await pressControl(`Remove ${MRI_LABEL}`);
 
 	expect(screen.getByText('Nothing planned yet.')).toBeOnTheScreen();
 });
@@ -87,8 +88,8 @@ test('hides the old total while a new quantity is estimated', async () => {
 	await renderPlannedMri();
 	fetchEstimates.mockReturnValue(new Promise(() => {}));
 
-	await pressButton('Edit');
-	await pressButton(`Increase quantity of ${MRI_LABEL}`);
+	await pressControl('Edit');
+	await pressControl(`Increase quantity of ${MRI_LABEL}`);
 
 	expect(queryTotal()).toBeNull();
 });
@@ -118,8 +119,8 @@ describe('after a cold start offline', () => {
 	});
 
 	test('hides the stored total once the list changes', async () => {
-		await pressButton('Edit');
-		await pressButton(`Increase quantity of ${MRI_LABEL}`);
+		await pressControl('Edit');
+		await pressControl(`Increase quantity of ${MRI_LABEL}`);
 
 		expect(queryTotal()).toBeNull();
 		expect(screen.getByText('Your list is saved, but we can’t total it now.')).toBeOnTheScreen();

@@ -1,0 +1,10 @@
+import { router } from 'expo-router';
+
+import { Button } from '@/components/ui/button';
+import { getSearchEntryHref } from '@/lib/searchRoutes';
+
+export function FindProviderButton({ size }) {
+	const openSearch = () => router.push(getSearchEntryHref());
+
+	return <Button label="Find another provider" size={size} onPress={openSearch} />;
+}
