@@ -32,7 +32,7 @@ from dev.settings import (
 
 # A phone on the same network connects to the API, the stand-ins and the bucket.
 ALL_INTERFACES = "0.0.0.0"
-REDIS_CLIENT_LOGGERS = ("flask-limiter", "forecost.task_queue", "socketio.server")
+REDIS_CLIENT_LOGGERS = ("flask-limiter", "forecost.task_queue", "forecost.users.sockets")
 
 
 @click.group()

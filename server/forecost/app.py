@@ -1,5 +1,6 @@
 """The application factory."""
 
+import logging
 from pathlib import Path
 from typing import Any
 
@@ -54,6 +55,8 @@ class _RedactingFlask(Flask):
 def create_app(settings: Settings | None = None) -> Flask:
     """Create the application. Without `settings`, read them from environment variables."""
     settings = settings or load_settings()
+    # The warnings of urllib3 quote URLs, which can hold a token, a patient id or an address.
+    logging.getLogger("urllib3").setLevel(logging.ERROR)
     app = _RedactingFlask("forecost", static_folder=None)
     app.config.update(_build_flask_config(settings))
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count)  # type: ignore[method-assign]

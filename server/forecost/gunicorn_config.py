@@ -27,6 +27,8 @@ wsgi_app = "forecost.app:create_app()"
 preload_app = True
 worker_class = "gthread"
 threads = 8
+# Longer than the usual idle timeout of a proxy, so that it never reuses a closing connection.
+keepalive = 75
 control_socket_disable = True
 
 logging.basicConfig(format="[%(asctime)s] [%(process)d] [%(levelname)s] %(name)s: %(message)s")

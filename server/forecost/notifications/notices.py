@@ -37,7 +37,7 @@ def enqueue_notice(email: str | None, notice: Notice) -> None:
         enqueue_task(send_notice, email, notice.subject, notice.body)
 
 
-# The delays double from 30 seconds up to Celery's maximum of 10 minutes: about an hour in all.
+# The delays double from 30 seconds up to Celery's maximum of 10 minutes: 75 minutes in all.
 @shared_task(
     autoretry_for=[MailUnavailableError], max_retries=10, retry_backoff=30, retry_jitter=False
 )

@@ -30,6 +30,7 @@ def register_sockets(app: Flask, settings: Settings) -> None:
         # Disables the Origin check, which protects cookies; a socket authenticates with a token.
         # React Native sends the public https origin, which the check would refuse behind a proxy.
         cors_allowed_origins=[],
+        logger=logger,
         max_http_buffer_size=MAXIMUM_MESSAGE_BYTES,
         transports=["websocket"],
     )

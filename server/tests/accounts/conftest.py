@@ -1,0 +1,1 @@
+from tests.support.service_fixtures import *  # noqa: F403
