@@ -1,19 +1,18 @@
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { useResetStack } from '@/hooks/useResetStack';
+import { resetStack } from '@/lib/resetStack';
 import { useHasPlan } from '@/stores/link';
 import { useSessionStore } from '@/stores/session';
 
-function getStartScreen(user, hasPlan) {
+function getStartHref(user, hasPlan) {
 	if (!user) {
-		return '(auth)/welcome';
+		return '/welcome';
 	}
-	return hasPlan ? '(tabs)' : 'link/index';
+	return hasPlan ? '/' : '/link';
 }
 
 export default function NotFoundScreen() {
-	const resetStack = useResetStack();
 	const user = useSessionStore((state) => state.user);
 	const hasPlan = useHasPlan();
 
@@ -24,7 +23,7 @@ export default function NotFoundScreen() {
 				title="We can’t find that page"
 				message="The link may be mistyped or out of date."
 			>
-				<Button label="Go to start" onPress={() => resetStack(getStartScreen(user, hasPlan))} />
+				<Button label="Go to start" onPress={() => resetStack(getStartHref(user, hasPlan))} />
 			</EmptyState>
 		</Screen>
 	);

@@ -16,6 +16,9 @@ import { useNavigationTheme } from '@/hooks/useNavigationTheme';
 
 export { RenderErrorScreen as ErrorBoundary } from '@/components/app/RenderErrorScreen';
 
+// Puts Home beneath a screen that a deep link opens, so that the screen has a Back button.
+export const unstable_settings = { anchor: '(tabs)' };
+
 SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout() {

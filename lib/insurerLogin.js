@@ -14,6 +14,6 @@ export function parseRedirectUrl(url) {
 }
 
 /** Returns the route of the screen that shows an insurer's login. */
-export function buildLoginRoute(insurerId) {
+export function getLoginHref(insurerId) {
 	return { pathname: '/link/login', params: { insurerId } };
 }

@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { INSURER_HELP } from '@/constants/linkHelp';
 import { useInsurers } from '@/hooks/useInsurers';
-import { buildLoginRoute } from '@/lib/insurerLogin';
+import { getLoginHref } from '@/lib/insurerLogin';
 import { useHasPlan, useLink } from '@/stores/link';
 
 export default function LinkInsuranceScreen() {
@@ -44,7 +44,7 @@ export default function LinkInsuranceScreen() {
 						title={insurer.name}
 						leading={<IconTile label={insurer.name[0]} />}
 						hasChevron
-						onPress={() => router.push(buildLoginRoute(insurer.id))}
+						onPress={() => router.push(getLoginHref(insurer.id))}
 					/>
 				)}
 				header={<Introduction />}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { buildLoginRoute } from '@/lib/insurerLogin';
+import { getLoginHref } from '@/lib/insurerLogin';
 import { useLink } from '@/stores/link';
 
 /** Renders nothing unless the link has expired. Relink opens the same insurer's login. */
@@ -12,7 +12,7 @@ export function LinkExpiredBanner({ message = 'Relink to search again.', classNa
 	if (link?.status !== 'expired') {
 		return null;
 	}
-	const openLogin = () => router.push(buildLoginRoute(link.insurerId));
+	const openLogin = () => router.push(getLoginHref(link.insurerId));
 
 	return (
 		<Banner
