@@ -26,7 +26,11 @@ function getStatus(creation, query, download) {
 /** Prepares and opens a copy of the member's data. `status` is idle, pending, ready or failed. */
 export function useDataExport() {
 	const { openUrl } = useAdapters();
-	const creation = useMutation({ mutationFn: createExport });
+	const creation = useMutation({
+		mutationFn: createExport,
+		// A repeated export keeps its ID, so the earlier status may still be cached.
+		onSuccess: (created) => queryClient.setQueryData([EXPORT_KEY, created.id], created),
+	});
 	const exportId = creation.data?.id;
 	const query = useQuery({
 		queryKey: [EXPORT_KEY, exportId],

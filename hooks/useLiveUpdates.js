@@ -10,6 +10,17 @@ import { refreshLink } from '@/stores/linkActions';
 import { useSessionStore } from '@/stores/session';
 
 const SOCKET_LISTENERS = {
+	// Events that were sent before the socket connected are lost.
+	connect() {
+		refreshLink();
+		invalidatePlanQueries();
+	},
+	// The server closes the socket of a session that has ended, which a request then confirms.
+	disconnect(reason) {
+		if (reason === 'io server disconnect') {
+			refreshLink();
+		}
+	},
 	link_changed: refreshLink,
 	benefits_changed: invalidatePlanQueries,
 	export_ready: invalidateExport,
@@ -26,7 +37,7 @@ export function useLiveUpdates() {
 		if (!userId || !isOnline || !isForeground) {
 			return undefined;
 		}
-		// The link may have changed while no socket was open.
+		// Does not wait for `connect`, because the socket service may be down.
 		refreshLink();
 		return openSocket(apiUrl, SOCKET_LISTENERS);
 	}, [apiUrl, userId, isOnline, isForeground]);
