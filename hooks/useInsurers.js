@@ -2,8 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 
 import { fetchInsurers, fetchPlans } from '@/api/insurers';
-
-const DEBOUNCE_MS = 300;
+import { DEBOUNCE_MS } from '@/constants/search';
 
 function useFilteredList(queryKey, searchText, fetchPage) {
 	const [q] = useDebounce(searchText.trim(), DEBOUNCE_MS);

@@ -15,7 +15,7 @@ export function describeProgress({ total, met, remaining, metSource, metEnteredO
 		return { valueLabel: '$0', caption: 'Nothing to meet on your plan' };
 	}
 	if (remaining === null) {
-		const caption = `We don’t know how much of ${formatShortMoney(total)} is met`;
+		const caption = `${formatShortMoney(total)} in all · Amount met not known`;
 		return { valueLabel: 'Not known', caption };
 	}
 	return {

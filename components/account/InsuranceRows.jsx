@@ -1,16 +1,17 @@
 import { router } from 'expo-router';
+import { useWindowDimensions } from 'react-native';
 
 import { ConfirmedActionRow } from '@/components/account/ConfirmedActionRow';
 import { Badge } from '@/components/ui/badge';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { joinDetails } from '@/lib/format';
 import { describeMemberId } from '@/lib/memberId';
 import { useLink } from '@/stores/link';
 import { unlinkInsurance } from '@/stores/linkActions';
 
+const MIN_WIDTH_WITH_BADGE = 360;
 const STATUS_BADGES = {
 	linked: { label: 'Linked', tone: 'success' },
 	expired: { label: 'Expired', tone: 'warning' },
@@ -61,7 +62,8 @@ export function InsuranceRows() {
 }
 
 function LinkedPlanRow({ link }) {
-	const isLargeText = useIsLargeText();
+	const { width, fontScale } = useWindowDimensions();
+	const isNarrow = width / fontScale < MIN_WIDTH_WITH_BADGE;
 	const badgeProps = STATUS_BADGES[link.hasActiveCoverage ? link.status : 'ended'];
 
 	return (
@@ -70,9 +72,9 @@ function LinkedPlanRow({ link }) {
 			title={link.planName ?? link.insurerName}
 			subtitle={joinDetails(describeMemberId(link), link.planYear)}
 			leading={<IconTile icon="shield-checkmark" />}
-			trailing={!isLargeText && <Badge {...badgeProps} />}
+			trailing={!isNarrow && <Badge {...badgeProps} />}
 		>
-			{isLargeText && <Badge {...badgeProps} className="mt-1 self-start" />}
+			{isNarrow && <Badge {...badgeProps} className="mt-1 self-start" />}
 		</ListRow>
 	);
 }

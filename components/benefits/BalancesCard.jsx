@@ -19,7 +19,7 @@ function explainDeductible({ coverageType, isFamilyDeductibleAggregate }) {
 
 function describeDates({ fetchedAt, latestClaimDate, resetsOn }) {
 	const claims = latestClaimDate ? `, with claims through ${formatShortDate(latestClaimDate)}` : '';
-	return `${formatAsOf(fetchedAt)}${claims}. Resets ${formatDate(resetsOn)}.`;
+	return `${formatAsOf(fetchedAt)}${claims}.\nThese totals reset on ${formatDate(resetsOn)}.`;
 }
 
 /** The deductible and the maximum of one `scope`, 'member' or 'family'. */

@@ -47,7 +47,7 @@ export function CompactPlanCard({ link }) {
 			<View className="flex-1">
 				<CardText variant="rowTitle">{link.planName}</CardText>
 				<CardText variant="note">
-					{joinDetails(describeMemberId(link), `Plan year ${link.planYear}`)}
+					{joinDetails(describeMemberId(link), `Plan\u00a0year\u00a0${link.planYear}`)}
 				</CardText>
 			</View>
 			<Icon name="shield-checkmark" size={26} color="primary-foreground" />

@@ -7,8 +7,7 @@ import { ErrorState } from '@/components/ui/error-state';
 import { ListGroupItem } from '@/components/ui/list-group';
 import { SearchField } from '@/components/ui/search-field';
 import { ListSkeleton } from '@/components/ui/skeleton';
-
-const MAX_SEARCH_LENGTH = 80;
+import { MAX_TERM_LENGTH } from '@/constants/search';
 
 /**
  * The items of `query` below a search field, with their loading, error and no-match states.
@@ -43,7 +42,7 @@ export function SearchableList({
 						label={searchLabel}
 						value={searchText}
 						onChangeText={onSearchTextChange}
-						maxLength={MAX_SEARCH_LENGTH}
+						maxLength={MAX_TERM_LENGTH}
 					/>
 				</View>
 			}
@@ -67,7 +66,7 @@ function ListPlaceholder({ query, subject }) {
 		<EmptyState
 			icon="search"
 			title={`No ${subject} found`}
-			message="Check the spelling against your insurance card."
+			message="Check the spelling on your card."
 			isCompact
 		/>
 	);

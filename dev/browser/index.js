@@ -1,3 +1,5 @@
+import './preview.css';
+
 import { fakeLocation } from '@/dev/adapters/fakeLocation';
 import { FakeMap } from '@/dev/adapters/FakeMap';
 import { createFakeSignIn } from '@/dev/adapters/fakeSignIn';
