@@ -1,3 +1,6 @@
+// It captures process.nextTick on import, which must precede the fake timers of `renderRouter`.
+import 'socket.io-client';
+
 import { configure } from '@testing-library/react-native';
 
 // `findBy` queries wait for real requests, on machines that may be busy.

@@ -1,0 +1,26 @@
+import { screen } from '@testing-library/react-native';
+
+import { setInsurerFault } from '@/dev/testMembers';
+import { openTab } from '@/e2e/support/account';
+import { refreshBenefits } from '@/e2e/support/benefits';
+import { launchLinked } from '@/e2e/support/launchApp';
+import { finishOnboarding, logInAtInsurer } from '@/e2e/support/onboarding';
+import { findProviderCards, pressControl, searchFor } from '@/e2e/support/search';
+
+test('a rejected token shows the relink banner, and blocks search until the member relinks', async () => {
+	const { user, grant } = await launchLinked();
+
+	await setInsurerFault(grant, 'rejected');
+	await refreshBenefits(user);
+	await openTab(user, 'Home');
+
+	expect(await screen.findByText('Relink to search again.')).toBeVisible();
+	expect(screen.getByRole('button', { name: 'Search for care' })).toBeDisabled();
+
+	await pressControl(user, 'Relink');
+	await logInAtInsurer(user, 'standard');
+	await finishOnboarding(user);
+	await searchFor(user, 'MRI');
+
+	expect(await findProviderCards()).not.toHaveLength(0);
+});
