@@ -57,8 +57,13 @@ module.exports = ({ config }) => {
 		...config,
 		scheme: [config.scheme, ...getSignInSchemes()],
 		icon: './assets/icon.png',
-		ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+		ios: {
+			...config.ios,
+			bundleIdentifier: APPLICATION_ID,
+			config: { usesNonExemptEncryption: false },
+		},
 		android: {
+			...config.android,
 			package: APPLICATION_ID,
 			allowBackup: false,
 			adaptiveIcon: {
