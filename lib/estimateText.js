@@ -16,19 +16,24 @@ export function describeMissingFigure(missingFigure) {
 }
 
 /**
- * Returns the condition of an AlternativeCost, and the opposite one that its estimate assumes.
- * @returns {{ assumed: string, alternative: string }}
+ * Returns the condition of an AlternativeCost, the opposite one that its estimate assumes,
+ * and why there are two.
+ * @returns {{ assumed: string, alternative: string, explanation: string }}
  */
 export function describeConditions({ condition, visitCount }) {
 	if (condition === 'second_tier') {
 		return {
-			assumed: 'at a provider in your plan’s first tier',
-			alternative: 'at a provider in your plan’s second tier',
+			assumed: 'in your plan’s first tier',
+			alternative: 'in your plan’s second tier',
+			explanation: 'Your plan puts each provider in a tier. Ask your insurer which one.',
 		};
 	}
-	const visits =
-		visitCount === 1 ? 'for your first visit' : `within your first ${visitCount} visits`;
-	return { assumed: 'after that', alternative: `${visits} of the plan year` };
+	const visits = visitCount === 1 ? 'your first visit' : `your first ${visitCount} visits`;
+	return {
+		assumed: `after ${visits}`,
+		alternative: visitCount === 1 ? `for ${visits}` : `within ${visits}`,
+		explanation: 'Your plan charges less for the first visits of each plan year.',
+	};
 }
 
 /** Returns an AlternativeCost as its amount followed by its condition. */

@@ -1,5 +1,5 @@
 // For tests that mock `@/api/providers`.
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
 import { fetchComparison, fetchProviderServices, fetchQuote, fetchReviews } from '@/api/providers';
 import { queryClient } from '@/api/queryClient';
@@ -14,6 +14,8 @@ export function stubProviderApi() {
 }
 
 /** Waits until every request of the rendered screen has ended. */
-export function waitForRequests() {
-	return waitFor(() => expect(queryClient.isFetching()).toBe(0));
+export async function waitForRequests() {
+	await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+	// React Query notifies components in a later task.
+	await act(() => new Promise((resolve) => setTimeout(resolve)));
 }

@@ -33,7 +33,6 @@ export function CheaperOption() {
 					{joinDetails(
 						`You’d pay ${formatMoney(estimate.yourCost)}`,
 						formatDistance(distanceMiles, isPositionApproximate),
-						'In network',
 					)}
 				</Text>
 			</View>

@@ -39,7 +39,7 @@ export function CostCard({ cost, priceLevel, isLive, onOpenBreakdown }) {
 						<Banner
 							tone="success"
 							icon="shield-checkmark"
-							message="Your out-of-pocket maximum caps this cost."
+							message="Capped by your out-of-pocket max."
 						/>
 					)}
 					<FigureList figures={listCostFigures(cost)} />

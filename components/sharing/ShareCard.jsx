@@ -33,7 +33,10 @@ export function ShareCard({ fields }) {
 			<View className="items-center gap-3 p-5">
 				<MapIllustration />
 				<Icon name="location" size={40} color="link" />
-				<View className="self-stretch rounded-xl bg-background px-4 py-3" style={OVERLAY_SHADOW}>
+				<View
+					className="self-stretch rounded-xl border border-border bg-background px-4 py-3"
+					style={OVERLAY_SHADOW}
+				>
 					<Text variant="rowTitle">{fields.providerName}</Text>
 					<Text variant="note">{fields.address}</Text>
 					{fields.phone ? <Text variant="note">{fields.phone}</Text> : null}

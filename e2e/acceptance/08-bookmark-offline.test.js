@@ -12,7 +12,7 @@ test('a bookmark shows its cost figures after a cold start offline, and a swipe 
 	adapters.setOnline(false);
 	await restartApp(adapters);
 
-	await pressControl(user, /^Bookmarks\s*1/);
+	await pressControl(user, 'Bookmarks, 1 saved');
 	await pressControl(user, /Barton Creek Radiology/);
 
 	expect(await screen.findByText(/^Showing what you saved on/)).toBeOnTheScreen();

@@ -2,9 +2,9 @@ import { describeAlternative, getCostHeadline, listCostCaveats } from '@/lib/est
 import { buildEstimate, buildQuote, buildQuoteResponse } from '@/tests/estimateBuilders';
 
 test.each([
-	['second_tier', null, '$90.00 at a provider in your plan’s second tier'],
-	['first_visits', 1, '$90.00 for your first visit of the plan year'],
-	['first_visits', 3, '$90.00 within your first 3 visits of the plan year'],
+	['second_tier', null, '$90.00 in your plan’s second tier'],
+	['first_visits', 1, '$90.00 for your first visit'],
+	['first_visits', 3, '$90.00 within your first 3 visits'],
 ])('describeAlternative states the %s condition (%s)', (condition, visitCount, expectedText) => {
 	expect(describeAlternative({ condition, visitCount, yourCost: '90.00' })).toBe(expectedText);
 });

@@ -88,8 +88,8 @@ test('shows both amounts when the network tier is unknown', async () => {
 
 	await renderBreakdown({ estimate: buildEstimate({ alternatives }) });
 
-	expect(screen.getByText(/^\$680\.00 .* first tier/)).toBeOnTheScreen();
-	expect(screen.getByText(/^\$900\.00 .* second tier/)).toBeOnTheScreen();
+	expect(screen.getByLabelText('$680.00 in your plan’s first tier')).toBeOnTheScreen();
+	expect(screen.getByLabelText('$900.00 in your plan’s second tier')).toBeOnTheScreen();
 });
 
 test('shows the price and asks for a missing figure', async () => {

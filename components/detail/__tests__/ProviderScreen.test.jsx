@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { fetchProviderServices, fetchQuote, fetchReviews } from '@/api/providers';
 import ProviderScreen from '@/app/providers/[id]/index';
@@ -57,7 +57,7 @@ test('the cost card says when the out-of-pocket maximum caps the cost', async ()
 
 	await renderProvider({ estimate: buildEstimate({ lines }) });
 
-	expect(screen.getByText('Your out-of-pocket maximum caps this cost.')).toBeOnTheScreen();
+	expect(screen.getByText('Capped by your out-of-pocket max.')).toBeOnTheScreen();
 });
 
 test('a service without a price reads "Estimate unavailable"', async () => {

@@ -23,7 +23,6 @@ test('Provider Detail for a doctor', async ({ app }) => {
 
 for (const [name, providerName] of [
 	['provider-no-phone', 'Cherrywood Imaging'],
-	['provider-no-price', 'Del Valle Imaging'],
 	['provider-no-reviews', 'Walnut Creek Imaging'],
 ]) {
 	test(`Provider Detail: ${name}`, async ({ app }) => {
@@ -33,12 +32,22 @@ for (const [name, providerName] of [
 	});
 }
 
+test('Provider Detail without a price', async ({ app, page }) => {
+	await app.launchLinked();
+	await app.searchFor('knee MRI');
+	await page.getByTestId('provider-card').first().hover();
+	await page.mouse.wheel(0, 10_000);
+	await app.press(/^Del Valle Imaging/);
+	await captureLoaded(app, 'provider-no-price');
+});
+
 test('Provider Detail without a response', async ({ app, page }) => {
 	await app.launchLinked();
 	await openProvider(app);
 
 	await app.failRoute(/\/(reviews|services)$/);
 	await page.reload();
+	await app.waitForText('Couldn’t load reviews.');
 	await app.capture('provider-sections-error', { scrollTo: 'Couldn’t load reviews.' });
 
 	await app.delayRoute(PROVIDER_ROUTES);
@@ -52,6 +61,20 @@ test('Provider Detail without a response', async ({ app, page }) => {
 	await app.press('Retry');
 	await app.waitForText('Not in your network');
 	await app.capture('provider-not-found');
+});
+
+test('Priced services without a response', async ({ app, page }) => {
+	await app.launchLinked();
+	await openProvider(app);
+	await app.press(/^All \d+ services$/);
+
+	await app.delayRoute(/\/services$/);
+	await page.reload();
+	await page.getByLabel('Loading services').waitFor();
+	await app.capture('services-loading');
+
+	await app.waitForText('This is taking too long');
+	await app.capture('services-timeout');
 });
 
 test('Job 2: price an MRI at the suggested hospital', async ({ app, page }) => {
