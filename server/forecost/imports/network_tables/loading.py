@@ -42,8 +42,10 @@ def replace_network_data(
     *,
     requires_prices: bool = True,
 ) -> NetworkCounts:
-    """Replace the data of `network` and commit the session, or raise `SourceError`."""
+    """Commit the session, and then replace the data of `network` or raise `SourceError`."""
     source = f"Network {network.insurer_id}/{network.key}"
+    # The swap would otherwise wait for the locks of this process's own session.
+    db.session.commit()
     with _begin_transaction(source) as connection:
         staging_tables = create_staging_tables(connection, network.id)
         providers = staging_tables[provider_table]
@@ -56,9 +58,6 @@ def replace_network_data(
             raise SourceError(source, "the rate files price no provider of the directory")
         load_search_indexes(connection, staging_tables)
         index_staging_tables(connection, staging_tables)
-
-        # The swap would otherwise wait for the locks of this process's own session.
-        db.session.commit()
         connection.execute(
             update(Network).filter_by(id=network.id).values(prices_as_of=prices_as_of)
         )
