@@ -1,34 +1,20 @@
-"""Runs one development process: `python -m dev.serve --help` lists them."""
+"""Runs one development process: `python -m dev.serve --help` lists them.
+
+Each command imports what it runs, because the application and moto take seconds to import.
+"""
 
 import json
 import logging
 import signal
 import sys
 import time
-from contextlib import ExitStack
-from pathlib import Path
-from tempfile import TemporaryDirectory
 
 import click
-from celery.contrib.testing.worker import start_worker
-from werkzeug.serving import run_simple
+from flask import Flask
+from werkzeug.serving import is_running_from_reloader, run_simple
 
-from dev.app import create_app
-from dev.databases import create_temporary_database
-from dev.fakes.app import create_fakes_app
-from dev.fakes.smtp import print_message, serve_smtp
-from dev.fakes.storage import create_storage_app
-from dev.http_server import find_free_port, serve_in_thread
-from dev.prepare import is_redis_available, migrate_and_import
-from dev.sample_data.writing import write_sample_data
-from dev.settings import (
-    API_PORT,
-    FAKES_PORT,
-    SMTP_PORT,
-    STORAGE_PORT,
-    build_dev_settings,
-    build_fakes_url,
-)
+from dev.http_server import serve_in_thread
+from dev.settings import API_PORT, FAKES_PORT, SMTP_PORT, STORAGE_PORT
 
 # A phone on the same network connects to the API, the stand-ins and the bucket.
 ALL_INTERFACES = "0.0.0.0"
@@ -43,16 +29,29 @@ def cli() -> None:
 @cli.command("api")
 def run_api() -> None:
     """Serve the API, and restart it when its source changes."""
+    # The reloader's parent process only holds the port, so it needs no application.
+    app = _create_api_app() if is_running_from_reloader() else Flask(__name__)
+    run_simple(ALL_INTERFACES, API_PORT, app, threaded=True, use_reloader=True)
+
+
+def _create_api_app() -> Flask:
+    from dev.app import create_app
+    from dev.prepare import is_redis_available
+
     if not is_redis_available():
         # `dev.prepare` has already warned once.
         for name in REDIS_CLIENT_LOGGERS:
             logging.getLogger(name).disabled = True
-    run_simple(ALL_INTERFACES, API_PORT, create_app(), threaded=True, use_reloader=True)
+    return create_app()
 
 
 @cli.command("fakes")
 def run_fakes() -> None:
     """Serve the stand-ins, and print the mail that they receive."""
+    from dev.fakes.app import create_fakes_app
+    from dev.fakes.smtp import print_message, serve_smtp
+    from dev.fakes.storage import create_storage_app
+
     with (
         serve_in_thread(create_fakes_app(), FAKES_PORT, ALL_INTERFACES),
         serve_smtp(SMTP_PORT, print_message),
@@ -63,6 +62,9 @@ def run_fakes() -> None:
 @cli.command("worker")
 def run_worker() -> None:
     """Run the background tasks of every queue."""
+    from dev.app import create_app
+    from dev.prepare import is_redis_available
+
     # `npm run dev` stops when one of its processes exits, and Redis is optional there.
     while not is_redis_available():
         time.sleep(2)
@@ -73,24 +75,11 @@ def run_worker() -> None:
 @cli.command("isolated")
 def run_isolated() -> None:
     """Run everything on free ports and a temporary database, until stdin ends."""
+    from dev.isolated import serve_isolated_stack
+
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
-    with ExitStack() as stack:
-        database_url = stack.enter_context(create_temporary_database())
-        data_directory = Path(stack.enter_context(TemporaryDirectory()))
-        fakes_port = stack.enter_context(serve_in_thread(create_fakes_app()))
-        storage_port = stack.enter_context(serve_in_thread(create_storage_app()))
-        smtp_port = stack.enter_context(serve_smtp(find_free_port(), lambda _message: None))
-        fakes_url, api_port = build_fakes_url(fakes_port), find_free_port()
-
-        app = create_app(
-            build_dev_settings(database_url, api_port, fakes_port, storage_port, smtp_port)
-        )
-        stack.enter_context(serve_in_thread(app, api_port))
-        migrate_and_import(app, write_sample_data(data_directory, fakes_url))
-        if is_redis_available():
-            stack.enter_context(start_worker(app.extensions["celery"], perform_ping_check=False))
-
-        click.echo(json.dumps({"apiUrl": f"http://127.0.0.1:{api_port}", "fakesUrl": fakes_url}))
+    with serve_isolated_stack() as urls:
+        click.echo(json.dumps(urls))
         sys.stdin.read()
 
 

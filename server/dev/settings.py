@@ -2,8 +2,7 @@
 
 import os
 from pathlib import Path
-
-from sqlalchemy import make_url
+from urllib.parse import urlsplit
 
 from forecost.settings import Settings
 
@@ -41,7 +40,7 @@ def build_dev_settings(
         database_url=database_url,
         redis_url=REDIS_URL,
         # Each temporary database gets its own queues, sockets and rate limits.
-        redis_prefix=str(make_url(database_url).database),
+        redis_prefix=urlsplit(database_url).path.lstrip("/"),
         public_url=f"http://{DEV_HOST}:{api_port}",
         session_secret="development-session-secret-0123456789",
         token_encryption_keys=["ZGV2ZWxvcG1lbnQtZW5jcnlwdGlvbi1rZXktMDEyMzQ="],

@@ -23,7 +23,7 @@ LINK_TOKEN_PARAMETER = {
 
 
 def build_openapi_document() -> dict[str, Any]:
-    document = deepcopy(api.spec)
+    document: dict[str, Any] = deepcopy(api.spec)
     for operations in document["paths"].values():
         for operation in operations.values():
             if _is_plan_route(operation["operationId"]):

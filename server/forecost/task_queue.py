@@ -54,7 +54,7 @@ def _build_tls_options(redis_url: str) -> dict[str, Any] | None:
     """Verify the certificate unless `redis_url` says otherwise. Celery's default is not to."""
     if urlsplit(redis_url).scheme != "rediss":
         return None
-    options = parse_url(redis_url)
+    options = parse_url(redis_url)  # type: ignore[no-untyped-call]
     tls_options = {name: value for name, value in options.items() if name.startswith("ssl_")}
     return {"ssl_cert_reqs": "required"} | tls_options
 

@@ -3,7 +3,8 @@
 import logging
 
 from flask import Flask
-from flask_socketio import ConnectionRefusedError, SocketIO, join_room
+from flask_socketio import SocketIO, join_room
+from socketio.exceptions import ConnectionRefusedError
 
 from forecost.notifications.events import DisconnectingRedisManager
 from forecost.settings import Settings
@@ -18,7 +19,7 @@ logger = logging.getLogger(__name__)
 
 
 def register_sockets(app: Flask, settings: Settings) -> None:
-    socketio = SocketIO(
+    socketio = SocketIO(  # type: ignore[call-arg]
         app,
         async_mode="threading",
         # The timeouts bound publishing. redis-py does not apply them to a waiting subscriber.
@@ -48,6 +49,6 @@ def _authenticate_socket(auth: object) -> None:
     join_room(str(session.id))
 
 
-def _refuse_socket_after_error(error: Exception) -> bool:
+def _refuse_socket_after_error(error: BaseException) -> bool:
     logger.error("A socket was refused after an exception.\n%s", format_redacted_traceback(error))
     return False
