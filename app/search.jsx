@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useRoute } from 'expo-router';
 import { useState } from 'react';
 
 import { LocationPicker } from '@/components/location/LocationPicker';
@@ -21,7 +21,7 @@ import { searchEntryParamsSchema, termSchema } from '@/schemas/search';
 const closeScreen = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
 export default function SearchScreen() {
-	const params = searchEntryParamsSchema.parse(useLocalSearchParams());
+	const params = searchEntryParamsSchema.parse(useRoute().params ?? {});
 	const [kind, setKind] = useState(params.kind);
 	const [category, setCategory] = useState(params.category);
 	const [term, setText] = useDebouncedTerm(params.term);
