@@ -1,5 +1,5 @@
 const MIN_SPAN_DEGREES = 0.012;
-const PADDING_FACTOR = 1.3;
+const PADDING_FACTOR = 1.45;
 
 function getExtent(values) {
 	const min = Math.min(...values);

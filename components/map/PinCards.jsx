@@ -22,7 +22,7 @@ export function PinCards({ rows, renderCard }) {
 			{rows.map((row) => (
 				<View
 					key={row.id}
-					className="my-4 rounded-xl"
+					className="my-4 rounded-[15px] bg-border p-px"
 					style={[OVERLAY_SHADOW, { width: cardWidth }]}
 				>
 					{renderCard(row)}

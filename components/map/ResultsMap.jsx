@@ -15,6 +15,8 @@ import { getRegion } from '@/lib/mapRegion';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const CARD_AREA_HEIGHT = 150;
+// The map opens on the best-ranked pins, because a whole radius is too dense to read.
+const FRAMED_PIN_COUNT = 6;
 
 function buildOriginMarker({ lat, lng, locationLabel }) {
 	const content = (
@@ -46,7 +48,7 @@ export function ResultsMap({ search, results, bottomInset, renderCard }) {
 	const { Map } = useAdapters();
 	const { width } = useWindowDimensions();
 	const pins = buildPins(results.rows, search.kind);
-	const [initialRegion] = useState(() => getRegion([search, ...pins]));
+	const [initialRegion] = useState(() => getRegion([search, ...pins.slice(0, FRAMED_PIN_COUNT)]));
 	const [region, setRegion] = useState(initialRegion);
 	const [selectedId, setSelectedId] = useState(null);
 
