@@ -58,7 +58,7 @@ function LocationForm({ area, isPlaceRequired = false, onSubmit }) {
 				hint="Address, ZIP code, or city and state"
 				error={lookup.places?.length === 0 ? 'Location not found' : undefined}
 				icon="location-outline"
-				placeholder="Where do you need care?"
+				placeholder="Near home or work"
 				value={text}
 				onChangeText={setText}
 				onSubmitEditing={lookup.flush}

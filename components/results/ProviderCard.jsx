@@ -7,8 +7,13 @@ import { SelectionMark } from '@/components/ui/radio-row';
 import { Text } from '@/components/ui/text';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { cn } from '@/lib/cn';
-import { describeAlternative, ESTIMATE_UNAVAILABLE, getCostHeadline } from '@/lib/estimateText';
-import { formatDistance } from '@/lib/format';
+import {
+	describeAlternative,
+	describeConditions,
+	ESTIMATE_UNAVAILABLE,
+	getCostHeadline,
+} from '@/lib/estimateText';
+import { formatDistance, formatMoney } from '@/lib/format';
 import { describeProvider } from '@/lib/providerText';
 
 /** One ProviderRow. It is a checkbox when `isChecked` is given, and a button otherwise. */
@@ -43,7 +48,7 @@ export function ProviderCard({ row, hasCost, isChecked, onPress }) {
 						detail={formatDistance(row.distanceMiles, row.isPositionApproximate)}
 					/>
 				</View>
-				{hasCost && <Cost row={row} className={!isLargeText && 'items-end'} />}
+				{hasCost && <Cost row={row} isRightAligned={!isLargeText} />}
 			</View>
 			<View className={lineClassName}>
 				<Text variant="note" className="shrink grow py-0.5">
@@ -52,28 +57,40 @@ export function ProviderCard({ row, hasCost, isChecked, onPress }) {
 				<PriceLevelBadge priceLevel={row.priceLevel} />
 			</View>
 			{row.estimate?.alternatives.map((alternative) => (
-				<Text key={alternative.condition} className="border-t border-border pt-2 text-sm">
-					Or {describeAlternative(alternative)}
-				</Text>
+				<View key={alternative.condition} className="border-t border-border pt-2">
+					<Text className="text-sm">{describeAlternative(alternative)}</Text>
+					<Text variant="note">
+						{formatMoney(row.estimate.yourCost)} {describeConditions(alternative).assumed}
+					</Text>
+				</View>
 			))}
 		</Card>
 	);
 }
 
-function Cost({ row, className }) {
+function Cost({ row, isRightAligned }) {
 	const headline = getCostHeadline(row);
 
 	if (!headline) {
-		return <Text variant="note">{ESTIMATE_UNAVAILABLE}</Text>;
+		return (
+			<Text variant="note" className={isRightAligned && 'w-24 text-right'}>
+				{ESTIMATE_UNAVAILABLE}
+			</Text>
+		);
 	}
 	const isUncovered = row.estimate?.isCovered === false;
 
 	return (
-		<View className={cn(className)}>
+		<View className={cn(isRightAligned && 'items-end')}>
 			<Text variant="note" className={isUncovered && 'font-semibold text-warning'}>
 				{headline.label}
 			</Text>
-			<Text className={cn('font-bold text-2xl', !row.estimate && 'text-muted-foreground')}>
+			<Text
+				className={cn(
+					'font-bold text-2xl narrow:text-xl',
+					!row.estimate && 'text-muted-foreground',
+				)}
+			>
 				{headline.amount}
 			</Text>
 		</View>

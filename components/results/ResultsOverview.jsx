@@ -8,7 +8,6 @@ import { UnavailableBanner } from '@/components/status/UnavailableBanner';
 import { Banner } from '@/components/ui/banner';
 import { StaleBadge } from '@/components/ui/stale-badge';
 import { Text } from '@/components/ui/text';
-import { describeConditions } from '@/lib/estimateText';
 import { formatCount } from '@/lib/format';
 
 /** Everything above the first row. It scrolls with the list. */
@@ -38,15 +37,6 @@ export function ResultsOverview({ search, results }) {
 					message="You’d pay the full price, and it wouldn’t count toward your deductible."
 				/>
 			)}
-			{estimates[0]?.alternatives.map((alternative) => (
-				<Banner
-					key={alternative.condition}
-					tone="info"
-					icon="swap-horizontal"
-					title={`These costs apply ${describeConditions(alternative).assumed}.`}
-					message="Each provider also shows the other amount. Your insurer can tell you which is yours."
-				/>
-			))}
 			{summary.costSummary ? (
 				<CostOverview summary={summary} />
 			) : (

@@ -12,7 +12,7 @@ export function Suggestions({ kind, term, onSelect, onSubmitTerm }) {
 			<ListGroup>
 				<ListRow
 					title={`Search for “${term}”`}
-					subtitle="No suggestions. Check the spelling."
+					subtitle="No suggestions"
 					leading={<IconTile icon="search" />}
 					onPress={() => onSubmitTerm(term)}
 				/>

@@ -30,7 +30,7 @@ export function Chip({
 			hitSlop={HIT_SLOP}
 			onPress={handlePress}
 			className={cn(
-				'min-h-[34px] flex-row items-center gap-1.5 rounded-full px-3 py-1 active:opacity-60',
+				'min-h-[34px] flex-row items-center gap-1.5 rounded-2xl px-3 py-1 active:opacity-60',
 				isSelected ? 'bg-accent' : 'bg-card',
 				props.disabled && 'opacity-40',
 				className,
@@ -40,7 +40,6 @@ export function Chip({
 			{icon && <Icon name={icon} size={15} color={iconColor} />}
 			{label && (
 				<Text
-					numberOfLines={1}
 					className={cn('shrink font-medium text-md narrow:text-sm', isSelected && 'text-link')}
 				>
 					{label}

@@ -27,7 +27,7 @@ export function Input({ icon, trailing, error, onBlur, ...props }) {
 			>
 				{icon && <Icon name={icon} />}
 				<TextInput
-					className="min-h-11 min-w-0 flex-1 py-2 pr-3 font-normal text-[16px] text-foreground"
+					className="min-h-11 min-w-0 flex-1 py-2 pr-3 font-normal text-[16px] text-foreground narrow:pr-1 narrow:text-[15px]"
 					placeholderTextColor={colors['muted-foreground']}
 					maxFontSizeMultiplier={MAX_FONT_SCALE}
 					onFocus={() => setIsFocused(true)}

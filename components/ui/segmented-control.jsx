@@ -53,7 +53,7 @@ function Segment({ label, isSelected, className }) {
 			style={isSelected ? CONTROL_SHADOW : undefined}
 			className={cn(
 				'min-h-9 items-center justify-center rounded-[9px] p-1 active:opacity-60',
-				isSelected ? 'bg-raised' : 'bg-card',
+				isSelected && 'bg-raised',
 				className,
 			)}
 		>

@@ -74,12 +74,13 @@ describe('a row', () => {
 		expect(screen.getByText('Not covered')).toBeOnTheScreen();
 	});
 
-	test('shows an alternative cost with its condition', async () => {
+	test('with an alternative cost shows both amounts, each with its condition', async () => {
 		const alternatives = [{ condition: 'second_tier', yourCost: '910.00' }];
 
 		await renderResultsPage({ rows: [{ estimate: buildEstimate({ alternatives }) }] });
 
 		expect(screen.getByText(/\$910\.00 .* second tier/)).toBeOnTheScreen();
+		expect(screen.getByText(/\$680\.00 .* first tier/)).toBeOnTheScreen();
 	});
 });
 

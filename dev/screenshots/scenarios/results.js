@@ -27,6 +27,8 @@ test('Results map', async ({ app, page }) => {
 	await app.press('Map');
 	await app.capture('results-map');
 
+	await app.press('Sort: Cost');
+	await app.press('Rating', 'radio');
 	await page.getByRole('button', { name: /Map pin: \d+ from/ }).dispatchEvent('click');
 	await app.capture('results-map-shared-address');
 });
@@ -114,7 +116,7 @@ test('Results with two amounts', async ({ app, page }) => {
 	await client.patch('/links/current', { planId: TIERED_PLAN_ID });
 	await page.reload();
 	await app.searchFor('office visit');
-	await app.waitForText(/These costs apply/);
+	await app.waitForText(/second tier/);
 	await app.capture('results-two-amounts');
 });
 
