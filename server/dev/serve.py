@@ -3,6 +3,7 @@
 Each command imports what it runs, because the application and moto take seconds to import.
 """
 
+import gc
 import json
 import logging
 import signal
@@ -24,6 +25,8 @@ REDIS_CLIENT_LOGGERS = ("flask-limiter", "forecost.task_queue", "forecost.users.
 @click.group()
 def cli() -> None:
     """Run one development process."""
+    # With the default threshold, garbage collection takes 30% of the import time.
+    gc.set_threshold(50_000)
 
 
 @cli.command("api")
