@@ -13,7 +13,7 @@ function ToastMessage({ message, icon, iconColor }) {
 	}
 	return (
 		<View
-			className="mx-4 flex-row items-center gap-2.5 rounded-xl bg-raised px-4 py-3"
+			className="mx-4 flex-row items-center gap-2.5 self-stretch rounded-xl bg-raised px-4 py-3"
 			style={OVERLAY_SHADOW}
 		>
 			<Icon name={icon} size={22} color={iconColor} />
