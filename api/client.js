@@ -20,11 +20,13 @@ export function configureClient(apiUrl, handlers) {
 	errorHandlers = handlers;
 }
 
-function convertError({ response, code }) {
+function convertError({ response, code }, elapsedMs) {
 	if (response) {
 		return new ApiError('server', response);
 	}
-	return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'offline');
+	// React Native on Android reports its own call timeout as a network error.
+	const isTimeout = code === AxiosError.ETIMEDOUT || elapsedMs >= TIMEOUT_MS;
+	return new ApiError(isTimeout ? 'timeout' : 'offline');
 }
 
 function buildAuthHeaders({ sessionToken, linkToken }) {
@@ -43,6 +45,7 @@ export async function sendRequest(method, url, { params, data, signal } = {}) {
 		throw new ApiError('offline');
 	}
 	const tokens = getTokens();
+	const startTime = Date.now();
 	try {
 		const headers = buildAuthHeaders(tokens);
 		const response = await http.request({ method, url, params, data, signal, headers });
@@ -51,7 +54,7 @@ export async function sendRequest(method, url, { params, data, signal } = {}) {
 		if (!isAxiosError(error) || isCancel(error)) {
 			throw error;
 		}
-		const apiError = convertError(error);
+		const apiError = convertError(error, Date.now() - startTime);
 		// A late reply about replaced tokens says nothing about the current ones.
 		if (getTokens() === tokens) {
 			errorHandlers[apiError.code]?.();

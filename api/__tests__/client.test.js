@@ -23,6 +23,10 @@ beforeEach(async () => {
 	await restoreTokens(createFakeSecureStorage());
 });
 
+afterEach(() => {
+	jest.useRealTimers();
+});
+
 test('sends the session token and the link token', async () => {
 	await saveToken('sessionToken', 'session-token');
 	await saveToken('linkToken', 'link-token');
@@ -64,6 +68,16 @@ test.each([
 	mockTransport.mockRejectedValue(error);
 
 	await expect(sendRequest('GET', '/benefits')).rejects.toMatchObject(expected);
+});
+
+test('classifies a network error after 10 seconds as a timeout', async () => {
+	jest.useFakeTimers();
+	mockTransport.mockImplementation(async () => {
+		jest.advanceTimersByTime(10_000);
+		throw new AxiosError('', 'ERR_NETWORK');
+	});
+
+	await expect(sendRequest('GET', '/benefits')).rejects.toMatchObject({ kind: 'timeout' });
 });
 
 test('fails without a request while the phone is offline', async () => {
