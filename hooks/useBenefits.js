@@ -33,7 +33,7 @@ async function replaceBenefits(benefits) {
  */
 export function useBenefits() {
 	const storedBenefits = useBenefitsStore((state) => state.entries.current);
-	const { data, error, isFetching, refetch } = useQuery({
+	const { data, error, refetch } = useQuery({
 		queryKey: BENEFITS_KEY,
 		queryFn: ({ signal }) => fetchBenefits({}, signal).then(storeBenefits),
 	});
@@ -45,7 +45,7 @@ export function useBenefits() {
 	const isStale =
 		benefits !== null && (error !== null || benefits.isStale || isPastMaxAge(benefits));
 
-	return { benefits, isStale, error, isFetching, refetch };
+	return { benefits, isStale, error, refetch };
 }
 
 /** Returns a mutation that has the server read the member's claims again. */

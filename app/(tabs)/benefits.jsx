@@ -33,7 +33,7 @@ export default function BenefitsScreen() {
 			onRefresh={() => refresh.mutateAsync().catch(reportFailedRefresh)}
 		>
 			<OfflineBanner message="Connect to update your benefits." />
-			<LinkExpiredBanner message="Relink to update your benefits." />
+			<LinkExpiredBanner message="Relink to update." />
 			{link && <CompactPlanCard link={link} />}
 			{benefits ? (
 				<BenefitsContent

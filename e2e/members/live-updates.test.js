@@ -36,6 +36,14 @@ test('unlinking on another phone opens Link Insurance here', async () => {
 	expect(await screen.findByText('Link your insurance')).toBeVisible();
 });
 
+test('deleting the account on another phone opens Welcome here', async () => {
+	const { client } = await launchAtHome();
+
+	await client.delete('/account');
+
+	expect(await screen.findByText('Continue with Google')).toBeVisible();
+});
+
 test('linking on another phone opens Home here', async () => {
 	const subject = randomUUID();
 	await launchUnlinked({ subject });

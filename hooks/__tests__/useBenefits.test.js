@@ -1,4 +1,4 @@
-import { renderHook, waitFor } from '@testing-library/react-native';
+import { renderHookAsync, waitFor } from '@testing-library/react-native';
 import { subHours } from 'date-fns/subHours';
 
 import { useBenefits } from '@/hooks/useBenefits';
@@ -15,7 +15,8 @@ async function renderBenefits({ stored = buildBenefits(), reply }) {
 	await signInLinkedUser();
 	await useBenefitsStore.getState().saveEntry('current', stored);
 	stubApi({ 'GET /benefits': reply });
-	return renderHook(useBenefits, { wrapper: createWrapper() }).result;
+	const { result } = await renderHookAsync(useBenefits, { wrapper: createWrapper() });
+	return result;
 }
 
 test('returns the stored copy while the request is pending', async () => {

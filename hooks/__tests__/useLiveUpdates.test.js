@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, renderHook } from '@testing-library/react-native';
+import { act, renderHookAsync } from '@testing-library/react-native';
 import { io } from 'socket.io-client';
 
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
@@ -13,11 +13,11 @@ const mockSocket = { on: jest.fn(), disconnect: jest.fn() };
 jest.mock('socket.io-client', () => ({ io: jest.fn(() => mockSocket) }));
 jest.mock('@/api/client');
 
-const renderLiveUpdates = () => renderHook(useLiveUpdates, { wrapper: createWrapper() });
+const renderLiveUpdates = () => renderHookAsync(useLiveUpdates, { wrapper: createWrapper() });
 const setForeground = (isForeground) => act(async () => focusManager.setFocused(isForeground));
 
-test('opens no socket when signed out', () => {
-	renderLiveUpdates();
+test('opens no socket when signed out', async () => {
+	await renderLiveUpdates();
 
 	expect(io).not.toHaveBeenCalled();
 });
@@ -25,7 +25,7 @@ test('opens no socket when signed out', () => {
 describe('when signed in', () => {
 	beforeEach(async () => {
 		await signInLinkedUser();
-		renderLiveUpdates();
+		await renderLiveUpdates();
 	});
 
 	test('authenticates the socket with the session token', () => {
