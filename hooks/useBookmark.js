@@ -1,5 +1,5 @@
 import { impactAsync } from 'expo-haptics';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 
 import { reportFailedSave } from '@/components/status/reportFailedSave';
 import { showToast } from '@/components/ui/toast';
@@ -53,7 +53,21 @@ export function useSearchBookmark(search, page) {
 		() => summary && link?.planId && buildSearchSnapshot({ items, summary }, link),
 		[items, summary, link],
 	);
-	const { toggle, ...state } = useBookmark(buildSearchTarget(search), content);
+	const target = buildSearchTarget(search);
+	const { toggle, ...state } = useBookmark(target, content);
+	// There is no `page` under a filter or another sort, so the last one of each search is kept.
+	const lastContentsRef = useRef(new Map());
 
-	return { ...state, toggle: () => toggle(summary?.label ?? search.term, content) };
+	useEffect(() => {
+		if (content) {
+			lastContentsRef.current.set(target.id, content);
+		}
+	}, [target.id, content]);
+
+	function toggleSearch() {
+		const lastContent = lastContentsRef.current.get(target.id);
+		return toggle(lastContent?.summary.label ?? search.term, lastContent);
+	}
+
+	return { ...state, toggle: toggleSearch };
 }

@@ -1,13 +1,22 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { cn } from '@/lib/cn';
 import { formatMoney } from '@/lib/format';
 
 /** The large amount that leads a card or a screen, under its `label` and an optional `badge`. */
 export function LeadingAmount({ label, amount, badge }) {
+	const isLargeText = useIsLargeText();
+
 	return (
 		<View className="max-w-full">
-			<View className="flex-row items-center justify-between gap-2">
+			<View
+				className={cn(
+					'gap-2',
+					isLargeText ? 'items-start' : 'flex-row items-center justify-between',
+				)}
+			>
 				<Text variant="note" className="shrink" aria-hidden>
 					{label}
 				</Text>

@@ -18,7 +18,7 @@ export function PlannerEditRow({ item, index, isLast }) {
 				subtitle={providerName}
 				leading={<IconTile label={index + 1} />}
 			/>
-			<View className="flex-row items-center pb-3 pl-4 pr-1.5">
+			<View className="flex-row flex-wrap items-center pb-3 pl-4 pr-1.5">
 				<QuantityStepper item={item} className="mr-auto bg-background" />
 				<IconButton
 					icon="arrow-up"

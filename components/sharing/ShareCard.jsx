@@ -19,7 +19,7 @@ export function ShareCard({ fields }) {
 					<Text className="font-bold text-xl text-primary-foreground">Forecost</Text>
 				</View>
 				<Text className="text-md text-chart-coinsurance">My estimated cost</Text>
-				<Text variant="amount" className="text-primary-foreground">
+				<Text variant="amount" className="text-primary-foreground narrow:text-3xl">
 					{cost}
 				</Text>
 				{alternativeCosts.length > 0 && (

@@ -19,10 +19,14 @@ function buildPage(yourCost) {
 	return { items, summary: buildSearchSummary() };
 }
 
-async function bookmarkSearch() {
-	const hook = renderHook((page) => useSearchBookmark(buildSearch(), page), {
+function renderSearchBookmark() {
+	return renderHook((page) => useSearchBookmark(buildSearch(), page), {
 		initialProps: buildPage('680.00'),
 	});
+}
+
+async function bookmarkSearch() {
+	const hook = renderSearchBookmark();
 	await act(() => hook.result.current.toggle());
 	return hook;
 }
@@ -58,6 +62,15 @@ test('the snapshot stays while there is no fresh page', async () => {
 	const { result, rerender } = await bookmarkSearch();
 
 	rerender(undefined);
+
+	expect(result.current.snapshot.items[0].estimate.yourCost).toBe('680.00');
+});
+
+test('a search bookmarked without a fresh page saves its last one', async () => {
+	const { result, rerender } = renderSearchBookmark();
+	rerender(undefined);
+
+	await act(() => result.current.toggle());
 
 	expect(result.current.snapshot.items[0].estimate.yourCost).toBe('680.00');
 });
