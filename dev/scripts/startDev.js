@@ -2,6 +2,7 @@
 const { networkInterfaces } = require('node:os');
 
 const { concurrently } = require('concurrently');
+const qrcode = require('qrcode-terminal');
 
 const ports = require('../ports.json');
 
@@ -23,10 +24,11 @@ const metroCommands = [
 	{ name: 'preview', command: `expo start dev/browser --offline --port ${ports.preview}` },
 ];
 
-console.log(`
-Forecost is starting. Ctrl-C stops it.
+const phoneUrl = `exp://${host}:${ports.phone}`;
+qrcode.generate(phoneUrl, { small: true });
+console.log(`Forecost is starting. Ctrl-C stops it.
 
-  Phone       Open exp://${host}:${ports.phone} in Expo Go, on this computer's network.
+  Phone       Scan the code to open ${phoneUrl} in Expo Go, on the same network.
               If that is not this computer's address, set DEV_HOST.
   Preview     http://localhost:${ports.preview}
   API         http://localhost:${ports.api}
