@@ -5,7 +5,7 @@ import { getTokens } from '@/stores/tokens';
 /**
  * Opens the signed-in user's socket. Its events carry no data: a listener refetches.
  * @param {string} apiUrl
- * @param {Record<string, () => void>} listeners The listener of each event name.
+ * @param {Record<string, Function>} listeners The listener of each event name.
  * @returns {() => void} A function that closes the socket.
  */
 export function openSocket(apiUrl, listeners) {

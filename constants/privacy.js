@@ -50,7 +50,7 @@ export const PRIVACY_SECTIONS = [
 			{
 				icon: 'document-text-outline',
 				title: 'Your claims',
-				text: 'We add them up and keep only the totals.',
+				text: 'We add them up and keep only the totals and the latest date.',
 			},
 			{
 				icon: 'location-outline',

@@ -18,7 +18,7 @@ function explainDeductible({ coverageType, isFamilyDeductibleAggregate }) {
 }
 
 function describeDates({ fetchedAt, latestClaimDate, resetsOn }) {
-	const claims = latestClaimDate ? `, with claims through ${formatShortDate(latestClaimDate)}` : '';
+	const claims = latestClaimDate ? `. Latest claim: ${formatShortDate(latestClaimDate)}` : '';
 	return `${formatAsOf(fetchedAt)}${claims}.\nThese totals reset on ${formatDate(resetsOn)}.`;
 }
 
