@@ -57,8 +57,9 @@ test('Retry loads the provider after a timeout', async () => {
 	renderWithProviders(<ProviderScreen />);
 
 	await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+	await waitForRequests();
 
-	expect(await screen.findByText('$680.00')).toBeOnTheScreen();
+	expect(screen.getByText('$680.00')).toBeOnTheScreen();
 });
 
 test('an expired link offers Relink', async () => {
