@@ -9,7 +9,7 @@ from forecost.clients.storage import StorageUnavailableError, delete_object
 from forecost.errors import ApiError
 from forecost.extensions import db
 from forecost.links.queries import find_link
-from forecost.links.unlinking import revoke_grant
+from forecost.links.revocation import revoke_grant
 from forecost.notifications.events import disconnect_sockets
 from forecost.notifications.notices import ACCOUNT_DELETED, enqueue_notice
 from forecost.users.models import User
@@ -28,7 +28,7 @@ def delete_user(user_id: UUID) -> None:
     db.session.delete(user)
     db.session.commit()
     if link:
-        revoke_grant(link)
+        revoke_grant(user_id, link.insurer_id, link.encrypted_grant)
     disconnect_sockets(user_id)
     enqueue_notice(user.email, ACCOUNT_DELETED)
 

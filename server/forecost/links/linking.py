@@ -25,9 +25,9 @@ from forecost.links.errors import LinkDeniedError, LinkFailedError, NoActiveCove
 from forecost.links.member_data import REFUSAL_STATUSES
 from forecost.links.models import InsuranceLink, LinkAttempt
 from forecost.links.queries import find_link, lock_user
+from forecost.links.revocation import revoke_grant
 from forecost.links.schemas import CompleteLinkRequest, LinkStatus, StartLinkResponse
 from forecost.links.smart_clients import create_smart_client
-from forecost.links.unlinking import revoke_grant, revoke_unused_grant
 from forecost.notifications.events import Event, publish_event
 from forecost.notifications.notices import PLAN_LINKED
 from forecost.plans.models import Insurer
@@ -64,7 +64,7 @@ def complete_link(user_id: UUID, attempt_id: UUID, callback: CompleteLinkRequest
         try:
             return _link_active_coverage(attempt, grant, deadline)
         except ApiError:
-            revoke_unused_grant(user_id, insurer, grant)
+            revoke_grant(user_id, insurer.id, encrypt_grant(grant))
             raise
 
 
@@ -117,10 +117,8 @@ def _activate_link(attempt: LinkAttempt, grant: Grant, selected: SelectedCoverag
     db.session.commit()
     publish_event(link.user_id, Event.LINK_CHANGED)
     notify_user(link.user_id, PLAN_LINKED)
-    # RFC 7009 lets a revocation end every token of the same authorization. After a second login
-    # of the same patient, that can include the new tokens.
-    if previous_link and previous_link.patient_hash != link.patient_hash:
-        revoke_grant(previous_link)
+    if previous_link:
+        revoke_grant(link.user_id, previous_link.insurer_id, previous_link.encrypted_grant)
     return link
 
 

@@ -13,8 +13,8 @@ from forecost.extensions import db
 from forecost.links.encryption import decrypt_grant, encrypt_grant
 from forecost.links.errors import LinkChangedError
 from forecost.links.models import InsuranceLink
+from forecost.links.revocation import revoke_grant
 from forecost.links.smart_clients import create_smart_client
-from forecost.links.unlinking import revoke_unused_grant
 
 REFRESH_TIMEOUT_SECONDS = 30
 
@@ -58,5 +58,5 @@ def _save_grant(link: InsuranceLink, grant: Grant) -> None:
     )
     db.session.commit()
     if updated_id is None:
-        revoke_unused_grant(link.user_id, link.insurer, grant)
+        revoke_grant(link.user_id, link.insurer_id, encrypt_grant(grant))
         raise LinkChangedError
