@@ -1,6 +1,9 @@
 """Limits requests for each user, and before sign-in for each client address."""
 
-from flask import Flask, g, request
+import time
+from functools import partial
+
+from flask import Flask, Response, g, request
 from flask_limiter import Limiter
 
 from forecost.accounts.routes import blueprint as accounts
@@ -40,6 +43,15 @@ def register_rate_limits(app: Flask, settings: Settings) -> None:
         message = f"The {scope} limit of {limit} was reached."
         for blueprint in blueprints:
             limiter.shared_limit(limit, scope, methods=methods, error_message=message)(blueprint)
+    app.after_request(partial(_add_retry_after, limiter))
+
+
+def _add_retry_after(limiter: Limiter, response: Response) -> Response:
+    """Flask-Limiter's `headers_enabled` would add Redis calls to every successful request."""
+    limit = limiter.current_limit
+    if limit and limit.breached:
+        response.headers["Retry-After"] = str(max(limit.reset_at - int(time.time()), 1))
+    return response
 
 
 def _get_client_key() -> str:

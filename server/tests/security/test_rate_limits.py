@@ -32,6 +32,15 @@ def test_request_over_the_limit_gets_a_reply_that_names_it(build_app, scope, met
     )
 
 
+def test_reply_over_the_limit_says_when_to_retry(build_app):
+    client = sign_in(build_app(rate_limit_search="1/hour"))
+    client.get("/insurers")
+
+    response = client.get("/insurers")
+
+    assert int(response.headers["Retry-After"]) == pytest.approx(3600, abs=60)
+
+
 def test_users_at_one_address_have_separate_limits(build_app):
     app = build_app(rate_limit_search="1/hour")
     sign_in(app).get("/insurers")
