@@ -2,6 +2,7 @@
 
 import lzma
 import os
+import re
 import shutil
 import tempfile
 import zipfile
@@ -40,6 +41,11 @@ _CONTAINER_BY_MAGIC_BYTES = {
     b"PAR1": "Parquet",
     b"%PDF-": "PDF",
 }
+# Finder adds __MACOSX and .DS_Store.
+_HIDDEN_MEMBER_PATTERN = re.compile(r"(^|/)(__MACOSX/|\.[^/]*$)")
+_DOCUMENTATION_MEMBER_PATTERN = re.compile(
+    r"read[ _-]?me[^/]*$|\.(docx?|html?|md|pdf|rtf|txt|xlsx?)$", re.IGNORECASE
+)
 _TAR_MAGIC_BYTES = (b"ustar\x00", b"ustar  \x00")
 _TAR_MAGIC_OFFSET = 257
 _DECOMPRESSION_ERRORS: tuple[Any, ...] = (
@@ -123,12 +129,15 @@ def _open_container(name: str, file: IO[bytes], container: str) -> IO[bytes] | i
 
 
 def _open_zip_member(name: str, file: IO[bytes]) -> IO[bytes]:
+    """Open the archive's only file, or else its only file that is not documentation."""
     archive = zipfile.ZipFile(file)
-    member_names = [
+    paths = [
         member.filename
         for member in archive.infolist()
-        if not member.is_dir() and not member.filename.startswith("__MACOSX/")
+        if not member.is_dir() and not _HIDDEN_MEMBER_PATTERN.search(member.filename)
     ]
-    if len(member_names) != 1:
-        raise SourceError(name, f"the ZIP archive holds {len(member_names)} files; expected 1")
-    return archive.open(member_names[0])
+    if len(paths) > 1:
+        paths = [path for path in paths if not _DOCUMENTATION_MEMBER_PATTERN.search(path)]
+    if len(paths) != 1:
+        raise SourceError(name, f"the ZIP archive holds {len(paths)} data files; expected 1")
+    return archive.open(paths[0])

@@ -41,6 +41,15 @@ def test_container_is_detected_by_content(read_content, published_bytes):
     assert read_content(published_bytes) == CONTENT
 
 
+@pytest.mark.parametrize(
+    "other_name", ["README", "PUF_ReadMe.txt", "Data Dictionary.pdf", "data/.DS_Store"]
+)
+def test_zip_member_that_holds_no_data_is_ignored(read_content, other_name):
+    archive = build_zip({other_name: "other", "data/rates.json": CONTENT})
+
+    assert read_content(archive) == CONTENT
+
+
 @pytest.mark.parametrize("headers", [{}, {"Content-Encoding": "gzip"}])
 def test_url_is_downloaded_and_decompressed(httpserver, headers):
     httpserver.expect_request("/rates").respond_with_data(GZIP_CONTENT, headers=headers)
@@ -60,8 +69,10 @@ def test_url_is_downloaded_and_decompressed(httpserver, headers):
         pytest.param(GZIP_CONTENT[:-8] + bytes(8), "the gzip data is truncated", id="checksum"),
         pytest.param(GZIP_CONTENT[:10] + b"\xff" * 30, "the gzip data is truncated", id="deflate"),
         pytest.param(ZIP_CONTENT[:-30], "the ZIP data is truncated or corrupt", id="short-zip"),
-        pytest.param(build_zip({}), "the ZIP archive holds 0 files", id="empty-zip"),
-        pytest.param(build_zip({"a": "", "b": ""}), "the ZIP archive holds 2 files", id="files"),
+        pytest.param(build_zip({}), "the ZIP archive holds 0 data files", id="empty-zip"),
+        pytest.param(
+            build_zip({"a": "", "b": ""}), "the ZIP archive holds 2 data files", id="files"
+        ),
         pytest.param(gzip.compress(gzip.compress(GZIP_CONTENT)), "more than 2 arch", id="nesting"),
         pytest.param(gzip.compress(bytes(10**7)), "the content exceeds the size", id="expansion"),
     ],
