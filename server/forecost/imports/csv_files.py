@@ -1,6 +1,7 @@
 """Reads CSV files as CMS publishes them and as spreadsheets save them."""
 
 import csv
+import os
 from collections.abc import Collection, Iterator
 from itertools import islice
 from pathlib import Path
@@ -63,6 +64,7 @@ def _read_body(
     }
     empty_cells = dict.fromkeys(columns, "")
     reader = csv.reader(csv_file, delimiter=header.delimiter, skipinitialspace=True)
+    values: list[str] = []
     for values in reader:
         line_number = header.line_number + reader.line_num
         if any(value.strip() for value in values[len(header.names) :]):
@@ -78,6 +80,15 @@ def _read_body(
         }
         if any(cells.values()):
             yield CsvRow(line_number, empty_cells | cells)
+    # A complete file can lack a row's empty last cells, or its last line break.
+    if any(values) and len(values) < len(header.names) and not _ends_with_line_break(path):
+        raise SourceError(path, f"line {line_number} is incomplete; the file is truncated")
+
+
+def _ends_with_line_break(path: Path) -> bool:
+    with path.open("rb") as file:
+        file.seek(-1, os.SEEK_END)
+        return file.read() in (b"\r", b"\n")
 
 
 def _normalize_name(column_name: str) -> str:

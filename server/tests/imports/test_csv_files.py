@@ -11,6 +11,8 @@ VARIANTS = {
     "header case and spacing": b" PLAN ID ,zip\nA1,02134\n",
     "blank rows": b"\nPlanId,Zip\n\n,\nA1,02134\n,\n",
     "title rows": b"Plans of 2026\nsep=,\nPlanId,Zip\nA1,02134\n",
+    "no last line break": b"PlanId,Zip\nA1,02134",
+    "empty last cell omitted": b"PlanId,Zip,Notes\nA1,02134\n",
     "other columns": b"Zip,Notes,PlanId\n02134,x,A1\n",
     "padding and a trailing comma": b"PlanId,Zip\n\tA1 , 02134,\n",
 }

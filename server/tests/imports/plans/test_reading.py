@@ -2,6 +2,7 @@ from collections import Counter
 
 import pytest
 
+from forecost.errors import SourceError
 from forecost.imports.plans.reading import read_plans
 from forecost.plans.terms import NO_CHARGE, NOT_COVERED, FirstVisits
 from tests.support.plan_files import PLAN_ID, PRIMARY_CARE, write_plan_files
@@ -93,3 +94,12 @@ def test_first_visit_copay_is_not_added_to_later_coinsurance(read_terms):
     primary_care = terms.benefits["primary_care"]
     assert primary_care.first_visits.rule == build_rule(copay=50, deductible_applies=False)
     assert primary_care.rule == build_rule(coinsurance_pct=20)
+
+
+def test_file_that_ends_within_a_row_is_refused(tmp_path, discards):
+    benefit = {"CopayInnTier1": "$50.00 Copay after deductible"}
+    attribute_paths, [benefit_path] = write_plan_files(tmp_path, benefit=benefit)
+    benefit_path.write_text(benefit_path.read_text().partition(" after deductible")[0])
+
+    with pytest.raises(SourceError, match=r"benefits\.csv: line 2 is incomplete"):
+        read_plans(attribute_paths, [benefit_path], (PLAN_ID,), discards)
