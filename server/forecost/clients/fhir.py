@@ -16,12 +16,24 @@ from forecost.clients.insurer_http import Deadline, InsurerUnavailableError, par
 from forecost.clients.smart import Grant
 
 MAXIMUM_PAGE_COUNT = 500
+# The FHIR issue types which mean that a search has lost matches.
+INCOMPLETE_RESULT_CODES = {
+    "exception",
+    "incomplete",
+    "lock-error",
+    "no-store",
+    "throttled",
+    "timeout",
+    "too-costly",
+    "transient",
+}
 
 ResourceType = TypeVar("ResourceType", bound=Resource)
 
 
 class Issue(FhirModel):
     severity: str = ""
+    code: str = ""
 
 
 class OperationOutcome(Resource):
@@ -69,12 +81,15 @@ class FhirClient:
         patient_parameter = {"patient": self.grant.patient} if self.grant.patient else {}
         query = urlencode({**patient_parameter, **parameters})
         url = f"{self.base_url.rstrip('/')}/{path}?{query}"
-        resources = []
+        resources: list[ResourceType] = []
+        outcomes: list[OperationOutcome] = []
         for _ in range(MAXIMUM_PAGE_COUNT):
             bundle = self._fetch_page(url)
             resources += bundle.parse_resources(model)
+            outcomes += bundle.parse_resources(OperationOutcome)
             next_link = next((link.url for link in bundle.link if link.relation == "next"), None)
             if not next_link:
+                _require_complete_result(outcomes, has_matches=bool(resources))
                 return resources
             url = _resolve_next_link(url, next_link)
         raise InsurerUnavailableError(f"the search has more than {MAXIMUM_PAGE_COUNT} pages")
@@ -85,11 +100,16 @@ class FhirClient:
             "Authorization": f"Bearer {self.grant.access_token}",
         }
         response = self.deadline.send_request(partial(requests.get, url, headers=headers))
-        bundle = parse_response(response, Bundle)
-        for outcome in bundle.parse_resources(OperationOutcome):
-            if any(issue.severity in ("error", "fatal") for issue in outcome.issue):
-                raise InsurerUnavailableError("the Bundle has an error OperationOutcome")
-        return bundle
+        return parse_response(response, Bundle)
+
+
+def _require_complete_result(outcomes: list[OperationOutcome], has_matches: bool) -> None:
+    """Accept an error beside matches, such as an unsupported parameter, if it loses none."""
+    for outcome in outcomes:
+        for issue in outcome.issue:
+            is_incomplete = not has_matches or issue.code in INCOMPLETE_RESULT_CODES
+            if issue.severity == "fatal" or (issue.severity == "error" and is_incomplete):
+                raise InsurerUnavailableError("an OperationOutcome reports a failed search")
 
 
 def _resolve_next_link(page_url: str, next_link: str) -> str:

@@ -1,10 +1,8 @@
 import pytest
 
-from tests.support.fhir import build_bundle, build_claim
+from tests.support.fhir import build_bundle, build_claim, build_outcome
 from tests.support.links import link_member
 from tests.support.scripted_insurer import build_token_reply
-
-ERROR_OUTCOME = {"resourceType": "OperationOutcome", "issue": [{"severity": "fatal"}]}
 
 
 @pytest.mark.parametrize(
@@ -55,8 +53,13 @@ def test_failed_refresh_keeps_the_link(client, insurer, refresh_reply):
         pytest.param(("", 502), id="502"),
         pytest.param(("", 302, {"Location": "Coverage"}), id="redirect"),
         pytest.param("<html></html>", id="not JSON"),
-        pytest.param(ERROR_OUTCOME, id="OperationOutcome with 200"),
-        pytest.param(build_bundle([ERROR_OUTCOME]), id="OperationOutcome in the Bundle"),
+        pytest.param(build_outcome("fatal"), id="OperationOutcome with 200"),
+        pytest.param(build_bundle([build_outcome("fatal")]), id="fatal issue alone"),
+        pytest.param(build_bundle([build_outcome("error")]), id="error issue alone"),
+        pytest.param(build_bundle([build_claim(), build_outcome("fatal")]), id="fatal issue"),
+        pytest.param(
+            build_bundle([build_claim(), build_outcome("error", "timeout")]), id="timeout issue"
+        ),
         pytest.param(build_bundle([build_claim(deductible="n/a")]), id="invalid amount"),
     ],
 )

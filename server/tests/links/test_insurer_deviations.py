@@ -3,7 +3,14 @@ from base64 import b64encode
 import pytest
 
 from forecost.clients.smart_discovery import OAUTH_URIS_URL
-from tests.support.fhir import PATIENT_ID, build_bundle, build_claim, build_concept, build_coverage
+from tests.support.fhir import (
+    PATIENT_ID,
+    build_bundle,
+    build_claim,
+    build_concept,
+    build_coverage,
+    build_outcome,
+)
 from tests.support.scripted_insurer import DISCOVERY_PATH, build_token_reply
 from tests.support.sessions import sign_in
 
@@ -114,3 +121,14 @@ def test_unusable_token_reply_gets_insurer_unavailable(client, insurer, token_re
     insurer.set_replies("token", token_reply)
 
     assert insurer.link_member(client).json["code"] == "insurer_unavailable"
+
+
+@pytest.mark.parametrize("severity", ["information", "warning", "error"])
+def test_non_fatal_outcome_beside_the_matches_is_ignored(client, insurer, severity):
+    outcome = build_outcome(severity, "not-supported")
+    insurer.set_coverages(build_coverage(), outcome)
+    insurer.set_claims(outcome, build_claim(100))
+
+    insurer.link_member(client)
+
+    assert client.get("/benefits").json["deductibleMet"] == "100.00"

@@ -54,6 +54,11 @@ def build_claim(deductible=100, service_date=None, **overrides):
     } | overrides
 
 
+def build_outcome(severity, code="processing"):
+    issue = {"severity": severity, "code": code, "diagnostics": "Backend failure"}
+    return {"resourceType": "OperationOutcome", "issue": [issue]}
+
+
 def build_bundle(resources, next_url=None):
     return {
         "resourceType": "Bundle",
