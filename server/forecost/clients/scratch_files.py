@@ -19,7 +19,8 @@ def report_file_errors(name: str) -> Iterator[None]:
     try:
         yield
     except OSError as error:
-        raise SourceError(name, error.strerror or str(error)) from error
+        # The path in the error is the scratch file's when SCRATCH_DIRECTORY is unusable.
+        raise SourceError(error.filename or name, error.strerror or str(error)) from error
 
 
 def check_size(name: str, byte_count: int, maximum_bytes: int) -> None:

@@ -89,7 +89,7 @@ class DirectoryConfig(_Table):
 class NetworkConfig(_Table):
     id: Identifier
     plan_ids: OneOrMore[PlanIdPrefix]
-    rate_files: ZeroOrMore[ResolvedSource]
+    rate_files: ZeroOrMore[ResolvedSource] = []
     directory: DirectoryConfig
 
 
