@@ -7,7 +7,7 @@ from flask.cli import AppGroup
 from sqlalchemy import select
 from tqdm import tqdm
 
-from forecost.errors import SourceError
+from forecost.command_errors import report_command_errors
 from forecost.extensions import db
 from forecost.imports.checks import check_insurer
 from forecost.imports.configuration.loading import load_insurers
@@ -24,9 +24,10 @@ insurers_cli = AppGroup("insurers", help="Import the data that INSURERS_FILE nam
 @insurers_cli.command("sync")
 @click.argument("insurer_id", required=False)
 @click.option("--force", "is_forced", is_flag=True, help="Import even what is unchanged.")
+@report_command_errors()
 def run_sync(insurer_id: str | None, is_forced: bool) -> None:
     """Import plans, reviews, providers and prices."""
-    insurers = _load_insurers(insurer_id)
+    insurers = load_insurers(get_settings().insurers_file, insurer_id)
     dataset_count = sum(len(list_dataset_names(insurer)) for insurer in insurers)
     reports = sync_datasets(insurers, is_forced)
     has_failure = False
@@ -40,10 +41,11 @@ def run_sync(insurer_id: str | None, is_forced: bool) -> None:
 
 @insurers_cli.command("check")
 @click.argument("insurer_id", required=False)
+@report_command_errors()
 def run_checks(insurer_id: str | None) -> None:
     """Probe the configured files, servers and secrets."""
     has_failure = False
-    for insurer in _load_insurers(insurer_id):
+    for insurer in load_insurers(get_settings().insurers_file, insurer_id):
         for subject, error in check_insurer(insurer):
             summary = f"failed\n  cause: {error}" if error else "ok"
             click.echo(f"{insurer.id} {subject}: {summary}")
@@ -53,22 +55,16 @@ def run_checks(insurer_id: str | None) -> None:
 
 @insurers_cli.command("status")
 @click.argument("insurer_id", required=False)
+@report_command_errors()
 def print_status(insurer_id: str | None) -> None:
     """Show what is loaded, its age and any failure."""
     has_failure = False
-    for insurer in _load_insurers(insurer_id):
+    for insurer in load_insurers(get_settings().insurers_file, insurer_id):
         for status in _list_statuses(insurer):
             state = get_dataset_state(status)
             click.echo(format_status(status, state))
             has_failure |= not state.is_healthy
     sys.exit(int(has_failure))
-
-
-def _load_insurers(insurer_id: str | None) -> list[InsurerConfig]:
-    try:
-        return load_insurers(get_settings().insurers_file, insurer_id)
-    except SourceError as error:
-        raise click.ClickException(str(error)) from error
 
 
 def _list_statuses(insurer: InsurerConfig) -> list[ImportStatus]:

@@ -3,6 +3,7 @@ from cryptography.fernet import InvalidToken
 from flask.cli import with_appcontext
 from sqlalchemy import select, update
 
+from forecost.command_errors import report_command_errors
 from forecost.extensions import db
 from forecost.links.encryption import create_cipher
 from forecost.links.models import InsuranceLink
@@ -10,6 +11,7 @@ from forecost.links.models import InsuranceLink
 
 @click.command("reencrypt")
 @with_appcontext
+@report_command_errors()
 def reencrypt_grants() -> None:
     """Encrypt the tokens of every link with the first key of TOKEN_ENCRYPTION_KEYS."""
     cipher = create_cipher()

@@ -2,6 +2,7 @@
 
 from alembic import context
 
+from forecost.command_errors import report_command_errors
 from forecost.extensions import db
 from forecost.providers.tables import is_partition_name
 
@@ -10,7 +11,7 @@ def _is_migrated(name: str | None, object_type: str, _parent_names: object) -> b
     return not (object_type == "table" and name and is_partition_name(name))
 
 
-with db.engine.connect() as connection:
+with report_command_errors(), db.engine.connect() as connection:
     context.configure(connection=connection, target_metadata=db.metadata, include_name=_is_migrated)
     with context.begin_transaction():
         context.run_migrations()

@@ -9,7 +9,7 @@ from flask.cli import AppGroup
 from forecost.catalog.lookup import find_service
 from forecost.clients.downloads import Downloader
 from forecost.clients.host_policy import get_host
-from forecost.errors import SourceError
+from forecost.command_errors import report_command_errors
 from forecost.imports.rates.inspection import inspect_price
 from forecost.settings import get_settings
 
@@ -35,6 +35,7 @@ rates_cli = AppGroup("rates", help="Examine insurers' rate files.")
     multiple=True,
     help="A host that redirects and remote provider references may name. Repeatable.",
 )
+@report_command_errors()
 def inspect_rates(
     file: str, npi: int, code: str, taxonomy_codes: tuple[str, ...], allowed_hosts: tuple[str, ...]
 ) -> None:
@@ -49,8 +50,5 @@ def inspect_rates(
         downloader = Downloader(hosts, scratch_directory=get_settings().scratch_directory)
     except ValueError as error:
         raise click.UsageError(f"Invalid host in FILE or --allowed-host: {error}") from None
-    try:
-        report = inspect_price(source, downloader, service, npi, taxonomy_codes)
-    except SourceError as error:
-        raise click.ClickException(str(error)) from None
+    report = inspect_price(source, downloader, service, npi, taxonomy_codes)
     click.echo(json.dumps(report, indent=2))
