@@ -17,6 +17,11 @@ JSON_NULL = Raw(b"null")
 GroupId = int | Decimal
 
 
+def _require_hashable(group_ids: object) -> None:
+    """Decimal accepts "sNaN" but cannot hash it. msgspec reports the TypeError with its path."""
+    hash(group_ids)
+
+
 class ProviderGroup(Struct, gc=False):
     npi: list[int | float | str | None] | None = None
     uppercase_npi: list[int | float | str | None] | None = field(default=None, name="NPI")
@@ -26,6 +31,9 @@ class ProviderReference(Struct, gc=False):
     provider_group_id: GroupId
     provider_groups: Raw = JSON_NULL
     location: str | None = None
+
+    def __post_init__(self) -> None:
+        _require_hashable(self.provider_group_id)
 
 
 class RemoteProviderReference(Struct):
@@ -43,9 +51,12 @@ class NegotiatedPrice(Struct, frozen=True, gc=False):
 
 
 class NegotiatedRate(Struct, gc=False):
-    provider_references: list[GroupId] | None = None
+    provider_references: tuple[GroupId, ...] | None = None
     provider_groups: list[ProviderGroup] | None = None
     negotiated_prices: Raw = JSON_NULL
+
+    def __post_init__(self) -> None:
+        _require_hashable(self.provider_references)
 
 
 class InNetworkItem(Struct, gc=False):

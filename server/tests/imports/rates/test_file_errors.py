@@ -12,6 +12,8 @@ from tests.support.rates import (
     build_mri_file,
     build_rate,
     build_rate_file,
+    build_reference,
+    build_referencing_rate,
     write_json,
 )
 
@@ -51,6 +53,15 @@ def test_unusable_file_is_named_with_the_cause(tmp_path, content, expected_cause
 def test_invalid_rate_names_the_file_that_holds_it(price_files, rate):
     with pytest.raises(SourceError, match=r"rates-1\.json: unexpected JSON structure"):
         price_files(build_mri_file(400), build_rate_file(build_item(rate)))
+
+
+@pytest.mark.parametrize(("defined_id", "referenced_id"), [("sNaN", 1), (1, "sNaN")])
+def test_group_id_that_is_no_number_names_the_file(price_files, defined_id, referenced_id):
+    item = build_item(build_referencing_rate(referenced_id, build_fee(400)))
+    rate_file = build_rate_file(item, provider_references=[build_reference(defined_id)])
+
+    with pytest.raises(SourceError, match=r"rates-0\.json: unexpected JSON structure: .* NaN"):
+        price_files(rate_file)
 
 
 def test_full_disk_names_the_file_and_leaves_no_scratch_file(tmp_path):
