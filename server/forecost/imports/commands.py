@@ -12,6 +12,7 @@ from forecost.extensions import db
 from forecost.imports.checks import check_insurer
 from forecost.imports.configuration.loading import load_insurers
 from forecost.imports.configuration.schema import InsurerConfig
+from forecost.imports.insurer_import import retire_unlisted_insurers
 from forecost.imports.models import ImportStatus
 from forecost.imports.reports import format_report, format_status, get_dataset_state
 from forecost.imports.runs import Outcome
@@ -28,6 +29,9 @@ insurers_cli = AppGroup("insurers", help="Import the data that INSURERS_FILE nam
 def run_sync(insurer_id: str | None, is_forced: bool) -> None:
     """Import plans, reviews, providers and prices."""
     insurers = load_insurers(get_settings().insurers_file, insurer_id)
+    if insurer_id is None:
+        for retired_id in retire_unlisted_insurers(insurers):
+            click.echo(f"{retired_id}: retired, because the insurers file no longer lists it")
     dataset_count = sum(len(list_dataset_names(insurer)) for insurer in insurers)
     reports = sync_datasets(insurers, is_forced)
     has_failure = False

@@ -2,7 +2,7 @@
 
 from contextlib import ExitStack
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from forecost.extensions import db
@@ -27,6 +27,7 @@ def save_insurer(insurer: InsurerConfig) -> None:
         "client_id": insurer.client_id,
         "client_secret_variable": insurer.client_secret_variable,
         "scopes": " ".join(insurer.scopes),
+        "is_retired": False,
     }
     db.session.execute(
         insert(Insurer)
@@ -40,6 +41,19 @@ def save_insurer(insurer: InsurerConfig) -> None:
             statement = insert(Network).values(insurer_id=insurer.id, key=network.id)
             db.session.execute(statement.on_conflict_do_nothing())
     db.session.commit()
+
+
+def retire_unlisted_insurers(listed_insurers: list[InsurerConfig]) -> list[str]:
+    """Stop new links to every other insurer, and return the ids of those newly retired."""
+    listed_ids = [insurer.id for insurer in listed_insurers]
+    retired_ids = db.session.scalars(
+        update(Insurer)
+        .where(Insurer.id.not_in(listed_ids), ~Insurer.is_retired)
+        .values(is_retired=True)
+        .returning(Insurer.id)
+    ).all()
+    db.session.commit()
+    return sorted(retired_ids)
 
 
 def get_network(insurer_id: str, key: str) -> Network:

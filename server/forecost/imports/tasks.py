@@ -5,6 +5,7 @@ import logging
 from celery import shared_task
 
 from forecost.imports.configuration.loading import load_insurers
+from forecost.imports.insurer_import import retire_unlisted_insurers
 from forecost.imports.reports import format_report
 from forecost.imports.runs import ImportReport, Outcome
 from forecost.imports.sync import sync_network, sync_shared_datasets
@@ -15,7 +16,10 @@ logger = logging.getLogger(__name__)
 
 @shared_task
 def enqueue_insurer_syncs() -> None:
-    for insurer in load_insurers(get_settings().insurers_file):
+    insurers = load_insurers(get_settings().insurers_file)
+    for retired_id in retire_unlisted_insurers(insurers):
+        logger.warning("Insurer %s was retired: the insurers file no longer lists it.", retired_id)
+    for insurer in insurers:
         run_insurer_sync.delay(insurer.id)
 
 

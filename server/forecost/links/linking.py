@@ -41,7 +41,7 @@ logger = logging.getLogger(__name__)
 
 def start_link(user_id: UUID, insurer_id: str) -> StartLinkResponse:
     insurer = db.session.get(Insurer, insurer_id)
-    if insurer is None:
+    if insurer is None or insurer.is_retired:
         raise NotFoundError("insurer")
     attempt = get_or_create_attempt(user_id, insurer_id)
     with _report_insurer_failure(insurer):

@@ -10,7 +10,9 @@ from forecost.text import tokenize_text
 
 
 def search_insurers(text: str) -> list[InsurerResponse]:
-    insurers = db.session.scalars(select(Insurer).order_by(Insurer.name))
+    insurers = db.session.scalars(
+        select(Insurer).filter_by(is_retired=False).order_by(Insurer.name)
+    )
     return [
         InsurerResponse.model_validate(insurer)
         for insurer in insurers

@@ -21,6 +21,8 @@ class Insurer(Model):
     client_secret_variable: Mapped[str | None]
     # Separated by spaces, as OAuth sends them.
     scopes: Mapped[str]
+    # The insurers file no longer lists it, so it accepts no new link.
+    is_retired: Mapped[bool] = mapped_column(default=False)
 
 
 class Network(Model):

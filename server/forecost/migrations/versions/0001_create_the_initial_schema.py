@@ -55,6 +55,7 @@ def upgrade() -> None:
         sa.Column("client_id", sa.Text(), nullable=False),
         sa.Column("client_secret_variable", sa.Text(), nullable=True),
         sa.Column("scopes", sa.Text(), nullable=False),
+        sa.Column("is_retired", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_insurer")),
     )
     op.create_table(

@@ -8,7 +8,7 @@ from forecost.extensions import db
 from forecost.imports.plans.loading import replace_plans
 from forecost.plans.models import Plan
 from tests.support.plan_files import PLAN_ID, write_plan_files
-from tests.support.plans import create_insurer, create_network
+from tests.support.plans import create_insurer, create_network, create_plan
 
 
 @pytest.fixture
@@ -70,3 +70,11 @@ def test_plan_belongs_to_the_network_with_the_longest_prefix(insurer, tmp_path):
     replace_plans(insurer.id, *write_plan_files(tmp_path), network_ids, Counter())
 
     assert db.session.scalar(select(Plan.network_id)) == narrow_network.id
+
+
+def test_import_removes_the_plans_of_a_removed_network(insurer, import_plan):
+    create_plan(create_network(insurer, "removed"), year=2025)
+
+    import_plan(year=2026)
+
+    assert list_stored_plans() == [(2026, "Silver")]

@@ -12,7 +12,8 @@ from tests.support.insurers_file import (
     build_network_table,
     write_insurers_file,
 )
-from tests.support.plan_files import write_plan_files
+from tests.support.links import link_member
+from tests.support.plan_files import PLAN_ID, write_plan_files
 from tests.support.rates import NPI, build_mri_file, write_json
 
 
@@ -66,3 +67,11 @@ def get_served_dollars(app):
             return [cents / 100 for cents in db.session.scalars(query)]
 
     return get_dollars
+
+
+@pytest.fixture
+def member(client, run_command):
+    run_command("sync")
+    link_member(client, "unmatched")
+    client.patch("/links/current", json={"planId": PLAN_ID})
+    return client

@@ -4,18 +4,8 @@ from unittest.mock import ANY
 import pytest
 
 from tests.support.directories import build_facility_directory
-from tests.support.links import link_member
-from tests.support.plan_files import PLAN_ID
 from tests.support.rates import BRAIN_MRI, NPI, SECOND_NPI
 from tests.support.search import search_rows
-
-
-@pytest.fixture
-def member(client, run_command):
-    run_command("sync")
-    link_member(client, "unmatched")
-    client.patch("/links/current", json={"planId": PLAN_ID})
-    return client
 
 
 @pytest.fixture

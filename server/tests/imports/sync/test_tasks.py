@@ -42,3 +42,12 @@ def test_each_network_has_its_own_task_on_the_import_queue(run_scheduled_sync, c
         ("run_network_sync", ("larkspur", "ppo"), "imports"),
         ("run_network_sync", ("larkspur", "hmo"), "imports"),
     ]
+
+
+def test_scheduled_sync_retires_an_unlisted_insurer(run_scheduled_sync, configure_insurer, client):
+    run_scheduled_sync()
+    configure_insurer(id="alder")
+
+    run_scheduled_sync()
+
+    assert [item["id"] for item in client.get("/insurers").json["items"]] == ["alder"]
