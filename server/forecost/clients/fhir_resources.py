@@ -1,12 +1,9 @@
 """The parts of FHIR R4 resources that linking reads. Insurers omit even required elements."""
 
-import re
-from datetime import UTC, date, datetime
+from datetime import date
 from decimal import Decimal
-from functools import partial
 from typing import Annotated, Any
 
-from dateutil import parser
 from pydantic import (
     AfterValidator,
     BaseModel,
@@ -20,13 +17,7 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
-# A FHIR date may be partial: a period that ends in "2027-06" includes June 30.
-FIRST_DAY_OF_YEAR = datetime(1, 1, 1, tzinfo=UTC)
-LAST_DAY_OF_YEAR = datetime(1, 12, 31, tzinfo=UTC)
-
-
-def _parse_date(value: object, default: datetime) -> date:
-    return parser.parse(str(value), default=default).date()
+from forecost.clients.fhir_values import parse_end_date, parse_start_date, split_reference
 
 
 def _discard_invalid_value(value: object, validate: ValidatorFunctionWrapHandler) -> object:
@@ -37,8 +28,8 @@ def _discard_invalid_value(value: object, validate: ValidatorFunctionWrapHandler
 
 
 NoneIfInvalid = WrapValidator(_discard_invalid_value)
-StartDate = Annotated[date, BeforeValidator(partial(_parse_date, default=FIRST_DAY_OF_YEAR))]
-EndDate = Annotated[date, BeforeValidator(partial(_parse_date, default=LAST_DAY_OF_YEAR))]
+StartDate = Annotated[date, BeforeValidator(parse_start_date)]
+EndDate = Annotated[date, BeforeValidator(parse_end_date)]
 Dollars = Annotated[Decimal, Field(gt=-1e9, lt=1e9), AfterValidator(lambda value: round(value, 2))]
 
 
@@ -78,9 +69,9 @@ class Reference(FhirModel):
     reference: str = ""
 
     def get_id(self, resource_type: str) -> str | None:
-        """Return the id in a relative, absolute or versioned reference to a `resource_type`."""
-        match = re.search(rf"(?:^|/){resource_type}/([^/]+)(?:/_history/[^/]+)?$", self.reference)
-        return match[1] if match else None
+        """Return None unless the reference names a `resource_type`."""
+        referenced_type, resource_id = split_reference(self.reference)
+        return resource_id if resource_id and referenced_type == resource_type else None
 
 
 class Period(FhirModel):

@@ -61,6 +61,7 @@ def test_failed_refresh_keeps_the_link(client, insurer, refresh_reply):
             build_bundle([build_claim(), build_outcome("error", "timeout")]), id="timeout issue"
         ),
         pytest.param(build_bundle([build_claim(deductible="n/a")]), id="invalid amount"),
+        pytest.param(build_bundle([build_claim(service_date="9" * 20)]), id="invalid date"),
     ],
 )
 def test_outage_serves_the_cached_figures(client, insurer, claims_reply):

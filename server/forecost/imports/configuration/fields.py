@@ -15,6 +15,7 @@ from pydantic import (
 )
 
 from forecost.clients.downloads import Source
+from forecost.clients.fhir_values import split_reference
 from forecost.clients.host_policy import get_host
 
 Item = TypeVar("Item")
@@ -47,7 +48,7 @@ def _validate_variable_name(name: str) -> str:
 
 
 def _remove_resource_type(reference: str) -> str:
-    return reference.rpartition("/")[2]
+    return split_reference(reference)[1]
 
 
 def _wrap_in_list(value: object) -> list[object]:

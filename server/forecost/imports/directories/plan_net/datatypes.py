@@ -1,5 +1,6 @@
 """The FHIR data types that Plan-Net resources contain."""
 
+from forecost.clients.fhir_values import split_reference
 from forecost.geocoding.places import Position
 from forecost.imports.directories.decoding import Element
 
@@ -31,8 +32,8 @@ class Reference(FhirElement, frozen=True):
 
     @property
     def id(self) -> str:
-        """The id in a relative, absolute or versioned reference, whichever type it names."""
-        return self.reference.partition("/_history/")[0].rpartition("/")[2]
+        """Ignores the resource type, because some servers write Network for Organization."""
+        return split_reference(self.reference)[1]
 
 
 class Extension(FhirElement, frozen=True):

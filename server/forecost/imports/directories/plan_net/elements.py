@@ -1,13 +1,12 @@
 """Reads periods, phone numbers and new-patient status from Plan-Net resources."""
 
 import re
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
 from contextlib import suppress
-from datetime import UTC, date, datetime
+from datetime import date
 from functools import lru_cache
 
-from dateutil import parser as date_parser
-
+from forecost.clients.fhir_values import parse_end_date, parse_start_date
 from forecost.imports.directories.entries import DiscardedRecordError, DiscardReason
 from forecost.imports.directories.fields import parse_phone
 from forecost.imports.directories.plan_net.datatypes import Extension, Period
@@ -16,13 +15,10 @@ from forecost.imports.directories.plan_net.resources import Resource
 _IS_ACCEPTING_BY_CODE = {"newpt": True, "nopt": False, "existptonly": False, "existptfam": False}
 # FHIR puts the year first. In any other order, the day and the month are ambiguous.
 _FHIR_DATE_PATTERN = re.compile(r"\s*\d{4}")
-# A FHIR date can omit its month and day. The period then includes all of that year or month.
-_START_DEFAULT = datetime(2000, 1, 1, tzinfo=UTC)
-_END_DEFAULT = datetime(2000, 12, 31, tzinfo=UTC)
 
 
 def parse_period(period: Period) -> tuple[date | None, date | None]:
-    return _parse_bound(period.start, _START_DEFAULT), _parse_bound(period.end, _END_DEFAULT)
+    return _parse_bound(period.start, parse_start_date), _parse_bound(period.end, parse_end_date)
 
 
 def find_phone(resources: Iterable[Resource]) -> str | None:
@@ -62,13 +58,13 @@ def _read_new_patient_status(
     return general_status
 
 
-def _parse_bound(text: str, default: datetime) -> date | None:
-    return _parse_partial_date(text.partition("T")[0], default) if text else None
+def _parse_bound(text: str, parse_date: Callable[[str], date]) -> date | None:
+    return _parse_partial_date(text.partition("T")[0], parse_date) if text else None
 
 
 @lru_cache(maxsize=65_536)
-def _parse_partial_date(text: str, default: datetime) -> date:
+def _parse_partial_date(text: str, parse_date: Callable[[str], date]) -> date:
     if _FHIR_DATE_PATTERN.match(text):
-        with suppress(ValueError, OverflowError):
-            return date_parser.parse(text, default=default).date()
+        with suppress(ValueError):
+            return parse_date(text)
     raise DiscardedRecordError(DiscardReason.INVALID_PERIOD)
