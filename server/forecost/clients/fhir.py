@@ -8,10 +8,9 @@ from urllib.parse import urlencode, urljoin
 
 import requests
 from pydantic import ValidationError
-from urllib3.connection import port_by_scheme
-from urllib3.util import parse_url
 
 from forecost.clients.fhir_resources import FhirModel, Resource
+from forecost.clients.host_policy import get_origin
 from forecost.clients.insurer_http import Deadline, InsurerUnavailableError, parse_response
 from forecost.clients.smart import Grant
 
@@ -116,15 +115,9 @@ def _resolve_next_link(page_url: str, next_link: str) -> str:
     """Refuse another origin, which would receive the member's access token."""
     try:
         next_url = urljoin(page_url, next_link)
-        is_same_origin = _get_origin(next_url) == _get_origin(page_url)
+        is_same_origin = get_origin(next_url) == get_origin(page_url)
     except ValueError:
         raise InsurerUnavailableError("the next link is not a valid URL") from None
     if not is_same_origin:
         raise InsurerUnavailableError("the next link has another origin than fhir_base_url")
     return next_url
-
-
-def _get_origin(url: str) -> tuple[str | None, str | None, int | None]:
-    # requests uses the same parser, so both read the same host from an unusual URL.
-    parts = parse_url(url)
-    return parts.scheme, parts.host, parts.port or port_by_scheme.get(parts.scheme or "")

@@ -3,14 +3,13 @@
 from collections.abc import Iterable
 from fnmatch import fnmatchcase
 from typing import Any
-from urllib.parse import urlsplit
 
 from requests import PreparedRequest, RequestException, Response
 from requests.adapters import HTTPAdapter
 from requests.auth import AuthBase
-from urllib3.util import Retry
+from urllib3.connection import port_by_scheme
+from urllib3.util import Retry, parse_url
 
-DEFAULT_PORTS = {"http": 80, "https": 443}
 RETRY_POLICY = Retry(
     total=3,
     backoff_factor=0.5,
@@ -27,14 +26,15 @@ class HostNotAllowedError(RequestException):
 
 def get_host(url: str) -> str:
     """Return the lowercase host name of `url`, with its port unless that is the default."""
-    parts = urlsplit(url)
-    if parts.port in (None, DEFAULT_PORTS.get(parts.scheme)):
-        return parts.hostname or ""
-    return f"{parts.hostname}:{parts.port}"
+    # requests uses the same parser, so both read the same host from an unusual URL.
+    parts = parse_url(url)
+    if parts.port in (None, port_by_scheme.get(parts.scheme or "")):
+        return parts.host or ""
+    return f"{parts.host}:{parts.port}"
 
 
-def _get_origin(url: str) -> str:
-    return f"{urlsplit(url).scheme}://{get_host(url)}"
+def get_origin(url: str) -> str:
+    return f"{parse_url(url).scheme}://{get_host(url)}"
 
 
 class HostPolicyAdapter(HTTPAdapter):
@@ -46,14 +46,14 @@ class HostPolicyAdapter(HTTPAdapter):
         super().__init__(max_retries=RETRY_POLICY)
         self._host_patterns = [get_host(f"https://{host}") for host in allowed_hosts]
         self._auth = auth
-        self._auth_origin = auth_url and _get_origin(auth_url)
+        self._auth_origin = auth_url and get_origin(auth_url)
 
     def send(self, request: PreparedRequest, *args: Any, **kwargs: Any) -> Response:
         url = str(request.url)
         host = get_host(url)
         if not any(fnmatchcase(host, pattern) for pattern in self._host_patterns):
             raise HostNotAllowedError(host)
-        if self._auth and _get_origin(url) == self._auth_origin:
+        if self._auth and get_origin(url) == self._auth_origin:
             # A redirect reuses the original request, so only a copy may hold the credentials.
             request = self._auth(request.copy())
         return super().send(request, *args, **kwargs)
