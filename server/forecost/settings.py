@@ -1,5 +1,6 @@
 """Configuration, read from environment variables."""
 
+import os
 import sys
 from pathlib import Path
 from typing import Annotated, Literal
@@ -129,3 +130,9 @@ def _describe_invalid_variable(details: ErrorDetails) -> str:
 def get_settings() -> Settings:
     settings: Settings = current_app.config["SETTINGS"]
     return settings
+
+
+def find_secret(variable_name: str) -> str | None:
+    """Return a secret whose environment variable the insurers file names."""
+    # A secret that is mounted from a file usually ends with a line break.
+    return os.environ.get(variable_name, "").strip() or None

@@ -1,7 +1,5 @@
 """Creates an insurer's downloaders from its configuration."""
 
-import os
-
 from authlib.common.errors import AuthlibBaseError
 from authlib.integrations.requests_client import OAuth2Session
 from authlib.oauth2.rfc6749 import OAuth2Token
@@ -12,7 +10,7 @@ from forecost.clients.downloads import CONNECT_AND_READ_TIMEOUT_SECONDS, Downloa
 from forecost.clients.host_policy import get_host
 from forecost.errors import SourceError
 from forecost.imports.configuration.schema import DirectoryConfig, InsurerConfig, OAuthConfig
-from forecost.settings import get_settings
+from forecost.settings import find_secret, get_settings
 
 
 def create_downloader(insurer: InsurerConfig) -> Downloader:
@@ -33,7 +31,7 @@ def create_directory_downloader(insurer: InsurerConfig, directory: DirectoryConf
 
 
 def read_secret(variable_name: str) -> str:
-    if secret := os.environ.get(variable_name, "").strip():
+    if secret := find_secret(variable_name):
         return secret
     raise SourceError(variable_name, "the environment variable is not set")
 

@@ -1,11 +1,9 @@
 """Configures the OAuth client for an insurer."""
 
-import os
-
 from forecost.clients.insurer_http import Deadline, InsurerUnavailableError
 from forecost.clients.smart import SmartClient
 from forecost.plans.models import Insurer
-from forecost.settings import get_settings
+from forecost.settings import find_secret, get_settings
 
 CALLBACK_PATH = "/links/callback"
 
@@ -23,6 +21,6 @@ def create_smart_client(insurer: Insurer, deadline: Deadline) -> SmartClient:
 def _get_client_secret(variable_name: str | None) -> str | None:
     if variable_name is None:
         return None
-    if not os.environ.get(variable_name):
-        raise InsurerUnavailableError(f"the environment variable {variable_name} is not set")
-    return os.environ[variable_name]
+    if secret := find_secret(variable_name):
+        return secret
+    raise InsurerUnavailableError(f"the environment variable {variable_name} is not set")

@@ -45,9 +45,10 @@ def test_unusable_discovery_gets_insurer_unavailable(client, insurer, discovery_
     assert (response.status_code, response.json["code"]) == (503, "insurer_unavailable")
 
 
-def test_client_secret_is_sent_as_http_basic(client, insurer, update_insurer, monkeypatch):
+@pytest.mark.parametrize("value", ["secret", "secret\n"])
+def test_client_secret_is_sent_as_http_basic(client, insurer, update_insurer, monkeypatch, value):
     update_insurer(client_secret_variable="LARKSPUR_CLIENT_SECRET")
-    monkeypatch.setenv("LARKSPUR_CLIENT_SECRET", "secret")
+    monkeypatch.setenv("LARKSPUR_CLIENT_SECRET", value)
 
     insurer.link_member(client)
 
