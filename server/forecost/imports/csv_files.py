@@ -36,9 +36,9 @@ def read_csv_rows(
             header = _find_header(path, csv_file, required_columns)
             yield from _read_body(path, csv_file, header, [*required_columns, *optional_columns])
     except UnicodeDecodeError as error:
-        raise SourceError(path, "The file is not UTF-8. Save it as CSV UTF-8.") from error
+        raise SourceError(path, "the encoding is not UTF-8; save the file as CSV UTF-8") from error
     except (OSError, csv.Error) as error:
-        raise SourceError(path, f"The file cannot be read as CSV: {error}.") from error
+        raise SourceError(path, f"invalid CSV: {error}") from error
 
 
 def _find_header(path: Path, csv_file: TextIO, required_columns: Collection[str]) -> _Header:
@@ -51,7 +51,7 @@ def _find_header(path: Path, csv_file: TextIO, required_columns: Collection[str]
             if not missing:
                 return _Header(line_number, delimiter, names)
             fewest_missing = min(fewest_missing, missing, key=len)
-    raise SourceError(path, f"The header lacks these columns: {', '.join(fewest_missing)}.")
+    raise SourceError(path, f"the header lacks these columns: {', '.join(fewest_missing)}")
 
 
 def _read_body(
@@ -70,8 +70,8 @@ def _read_body(
         if any(value.strip() for value in values[len(header.names) :]):
             raise SourceError(
                 path,
-                f"Line {line_number} has more cells than the header. "
-                f"Put quotes around text that contains {header.delimiter!r}.",
+                f"line {line_number} has more cells than the header; "
+                f"put quotes around text that contains {header.delimiter!r}",
             )
         cells = {
             column: values[index].strip()

@@ -19,8 +19,8 @@ def detect_day_first(texts: Iterable[str]) -> bool:
     example = next((match[0] for match in matches if int(match[1]) != int(match[2])), None)
     if example and has_day_first == has_month_first:
         raise ValueError(
-            f"The order of day and month is ambiguous in dates such as {example}. "
-            "Write them as YYYY-MM-DD."
+            f"the order of day and month is ambiguous in dates such as {example}; "
+            "write them as YYYY-MM-DD"
         )
     return has_day_first
 
@@ -28,7 +28,7 @@ def detect_day_first(texts: Iterable[str]) -> bool:
 def parse_date(text: str, is_day_first: bool) -> date:
     """Raise ValueError unless `text` states a year, a month and a day."""
     dayfirst = is_day_first and NUMERIC_DATE_PATTERN.match(text) is not None
-    message = f"{text!r} is not a complete date. Write it as YYYY-MM-DD."
+    message = f"{text!r} is not a complete date; write it as YYYY-MM-DD"
     try:
         dates = {
             parser.parse(text, dayfirst=dayfirst, default=default).date()

@@ -35,7 +35,7 @@ def replace_reviews(insurer_id: str, path: Path, discards: Counter[str]) -> int:
         {"insurer_id": insurer_id, **review._asdict()} for review in read_reviews(path, discards)
     ]
     if not rows:
-        raise SourceError(path, "The file has no review with an npi and stars.")
+        raise SourceError(path, "the file has no review with an npi, stars and a date")
     db.session.execute(delete(Review).where(Review.insurer_id == insurer_id))
     db.session.execute(insert(Review), rows)
     db.session.commit()
@@ -56,7 +56,7 @@ def read_reviews(path: Path, discards: Counter[str]) -> Iterator[ReviewRecord]:
         try:
             yield _parse_review(cells, parse_review_date)
         except ValueError as error:
-            raise SourceError(path, f"Line {line_number}: {error}") from error
+            raise SourceError(path, f"line {line_number}: {error}") from error
 
 
 def _parse_review(
@@ -64,10 +64,10 @@ def _parse_review(
 ) -> ReviewRecord:
     npi = NPI_PATTERN.fullmatch(cells["npi"])
     if npi is None:
-        raise ValueError(f"npi {cells['npi']!r} is not ten digits. Format the column as text.")
+        raise ValueError(f"npi {cells['npi']!r} is not ten digits; format the column as text")
     stars = STARS_PATTERN.fullmatch(cells["stars"])
     if stars is None:
-        raise ValueError(f"stars {cells['stars']!r} is not a whole number from 1 to 5.")
+        raise ValueError(f"stars {cells['stars']!r} is not a whole number from 1 to 5")
     text = " ".join(cells["text"].replace("\x00", "").split())
     return ReviewRecord(
         npi=int("".join(npi.groups())),

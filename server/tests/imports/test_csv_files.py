@@ -33,7 +33,7 @@ def test_saved_variant_gives_the_same_cells(tmp_path, content):
     ("content", "expected_cause"),
     [
         (b"PlanId,City\nA1,Boston\n", "lacks these columns: Zip"),
-        (b"PlanId,Zip\nA1,Boston,02134\n", "Line 2 has more cells than the header"),
+        (b"PlanId,Zip\nA1,Boston,02134\n", "line 2 has more cells than the header"),
         (b"PlanId,Zip\nN\xfa\xf1ez,02134\n", "not UTF-8"),
     ],
 )

@@ -55,9 +55,9 @@ def test_other_rows_decide_the_order_of_day_and_month(write_reviews):
     ("line", "expected_cause"),
     [
         ("1234567893,5,Kind,01/02/2026", "day and month is ambiguous"),
-        ("1234567893,5,Kind,March 2026", "Line 2: 'March 2026' is not a complete date"),
-        ("1.23E+09,5,Kind,2026-03-14", "Line 2: npi"),
-        ("1234567893,4.5,Kind,2026-03-14", "Line 2: stars"),
+        ("1234567893,5,Kind,March 2026", "line 2: 'March 2026' is not a complete date"),
+        ("1.23E+09,5,Kind,2026-03-14", "line 2: npi"),
+        ("1234567893,4.5,Kind,2026-03-14", "line 2: stars"),
     ],
 )
 def test_unreadable_value_names_the_cause(write_reviews, line, expected_cause):

@@ -28,7 +28,7 @@ def replace_plans(
     if not plans:
         raise SourceError(
             _join_paths(attribute_paths),
-            f"No medical plan has an id that starts with {', '.join(network_id_by_prefix)}.",
+            f"no medical plan has an id that starts with {', '.join(network_id_by_prefix)}",
         )
     _require_benefits(plans, benefit_paths)
 
@@ -57,8 +57,8 @@ def _require_benefits(plans: Mapping[PlanKey, FiledPlan], benefit_paths: Sequenc
         if not plan.terms.benefits:
             raise SourceError(
                 _join_paths(benefit_paths),
-                f"Plan {key.plan_id} of {key.year} has no readable benefit. "
-                "The file may be truncated or belong to another year.",
+                f"Plan {key.plan_id} of {key.year} has no readable benefit; "
+                "the file may be truncated or belong to another year",
             )
 
 

@@ -80,6 +80,6 @@ def _parse_year(path: Path, row: CsvRow) -> int:
     text = row.cells["BusinessYear"].removesuffix(".0")
     if not (text.isdecimal() and len(text) == 4):
         raise SourceError(
-            path, f"Line {row.line_number}: BusinessYear {text!r} is not a four-digit year."
+            path, f"line {row.line_number}: BusinessYear {text!r} is not a four-digit year"
         )
     return int(text)

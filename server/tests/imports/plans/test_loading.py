@@ -50,7 +50,7 @@ def test_import_keeps_the_plans_of_other_years(import_plan):
 @pytest.mark.parametrize(
     ("options", "expected_cause"),
     [
-        ({"attributes": {"PlanId": "22222TX0010001-01"}}, "No medical plan"),
+        ({"attributes": {"PlanId": "22222TX0010001-01"}}, "no medical plan"),
         ({"benefit": {"BusinessYear": "2025"}}, "has no readable benefit"),
     ],
 )
