@@ -9,7 +9,7 @@ from dev.sample_data.fee_schedules import Fee, build_base_schedule, read_fixed_s
 from dev.sample_data.files import Json
 from dev.sample_data.insurers import LARKSPUR, SampleInsurer
 from dev.sample_data.models import SampleProvider
-from forecost.catalog.lookup import list_services, list_services_by_billing_code
+from forecost.catalog.lookup import list_services
 
 PLACEHOLDER_AMOUNTS = (0.01, 9_999_999.99)
 PLACEHOLDER_PROBABILITY = 0.02
@@ -75,7 +75,9 @@ def _build_reference(insurer: SampleInsurer, group_id: int, provider: SampleProv
 def _build_item(
     insurer: SampleInsurer, billing_code: str, contracts: dict[Contract, list[int]], random: Random
 ) -> Json:
-    label = list_services_by_billing_code(billing_code)[0].label
+    label = next(
+        service.label for service in list_services() if service.billing_code == billing_code
+    )
     return {
         "negotiation_arrangement": "ffs",
         "name": label,

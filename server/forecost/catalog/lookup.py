@@ -16,11 +16,6 @@ def find_service(code: str) -> Service | None:
     return _SERVICES.get(code)
 
 
-def list_services_by_billing_code(billing_code: str) -> list[Service]:
-    """Return the services billed as `billing_code`, which a screening can share."""
-    return [service for service in _SERVICES.values() if service.billing_code == billing_code]
-
-
 def list_groups() -> list[ServiceGroup]:
     return list(_GROUPS.values())
 

@@ -39,8 +39,7 @@ def start_login(json: StartLinkRequest) -> StartLinkResponse:
 @allow_anonymous
 def get_callback_page() -> Response:
     """Serve the static page at which a login ends. Its URL holds the authorization code."""
-    headers = {"Cache-Control": "no-store", "Referrer-Policy": "no-referrer"}
-    return Response(CALLBACK_PAGE, mimetype="text/html", headers=headers)
+    return Response(CALLBACK_PAGE, mimetype="text/html", headers={"Referrer-Policy": "no-referrer"})
 
 
 @blueprint.post("/links/<uuid:link_id>/complete")

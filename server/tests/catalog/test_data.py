@@ -6,7 +6,6 @@ from forecost.catalog.lookup import (
     list_group_services,
     list_groups,
     list_services,
-    list_services_by_billing_code,
     list_specialties,
 )
 from forecost.catalog.models import BenefitCategory, ServiceCategory
@@ -76,7 +75,7 @@ def test_exactly_the_preventive_services_state_a_condition():
 
 
 def test_screening_and_diagnostic_colonoscopy_share_a_billing_code():
-    services = list_services_by_billing_code("45378")
+    services = [service for service in list_services() if service.billing_code == "45378"]
 
     assert [(service.code, service.benefit_category) for service in services] == [
         ("45378-screening", BenefitCategory.PREVENTIVE),
