@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import { useIsDark } from '@/hooks/useIsDark';
@@ -84,7 +84,8 @@ function BitmapMarker({ marker, onPress }) {
 			tracksViewChanges={isRendering}
 			onPress={onPress}
 		>
-			{marker.content}
+			{/* Android sizes the bitmap by the first native child, which must not be flattened. */}
+			<View collapsable={false}>{marker.content}</View>
 		</Marker>
 	);
 }
