@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { Fragment, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
@@ -38,7 +38,6 @@ export function DeviceMap({
 	bottomInset = 0,
 }) {
 	const colors = useThemeColors();
-	const isDark = useIsDark();
 
 	return (
 		<MapView
@@ -54,14 +53,23 @@ export function DeviceMap({
 			rotateEnabled={false}
 			toolbarEnabled={false}
 		>
-			{markers.map((marker) => (
-				<BitmapMarker
-					key={[marker.id, marker.label, marker.zIndex, isDark].join()}
-					marker={marker}
-					onPress={() => onSelectMarker?.(marker.id)}
-				/>
-			))}
+			<Markers markers={markers} onSelect={onSelectMarker} />
 		</MapView>
+	);
+}
+
+// On Android, react-native-maps 1.27 overwrites the marker at the index of an inserted one, which
+// leaves it on the map (react-native-maps#5977). So any change replaces all the markers.
+function Markers({ markers, onSelect }) {
+	const isDark = useIsDark();
+	const appearances = markers.map(({ id, label, zIndex }) => [id, label, zIndex]);
+
+	return (
+		<Fragment key={JSON.stringify([appearances, isDark])}>
+			{markers.map((marker) => (
+				<BitmapMarker key={marker.id} marker={marker} onPress={() => onSelect?.(marker.id)} />
+			))}
+		</Fragment>
 	);
 }
 
