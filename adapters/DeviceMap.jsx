@@ -1,5 +1,5 @@
 import { Fragment, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import { useIsDark } from '@/hooks/useIsDark';
@@ -38,6 +38,9 @@ export function DeviceMap({
 	bottomInset = 0,
 }) {
 	const colors = useThemeColors();
+	// Android crashes if the padding is set after layout but before the map is ready.
+	const [canSetPadding, setCanSetPadding] = useState(Platform.OS === 'ios');
+	const padding = { top: 0, right: 0, bottom: bottomInset, left: 0 };
 
 	return (
 		<MapView
@@ -46,7 +49,8 @@ export function DeviceMap({
 			pointerEvents={onSelectMarker ? 'auto' : 'none'}
 			customMapStyle={createMapStyle(colors)}
 			initialRegion={initialRegion}
-			mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
+			mapPadding={canSetPadding ? padding : undefined}
+			onMapReady={() => setCanSetPadding(true)}
 			onRegionChangeComplete={(region) => onChangeRegion?.(region)}
 			moveOnMarkerPress={false}
 			pitchEnabled={false}
