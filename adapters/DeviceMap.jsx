@@ -43,22 +43,24 @@ export function DeviceMap({
 	const padding = { top: 0, right: 0, bottom: bottomInset, left: 0 };
 
 	return (
-		<MapView
-			provider={PROVIDER_GOOGLE}
-			style={StyleSheet.absoluteFill}
-			pointerEvents={onSelectMarker ? 'auto' : 'none'}
-			customMapStyle={createMapStyle(colors)}
-			initialRegion={initialRegion}
-			mapPadding={canSetPadding ? padding : undefined}
-			onMapReady={() => setCanSetPadding(true)}
-			onRegionChangeComplete={(region) => onChangeRegion?.(region)}
-			moveOnMarkerPress={false}
-			pitchEnabled={false}
-			rotateEnabled={false}
-			toolbarEnabled={false}
-		>
-			<Markers markers={markers} onSelect={onSelectMarker} />
-		</MapView>
+		// MapView ignores `pointerEvents` on Android.
+		<View style={[StyleSheet.absoluteFill, { pointerEvents: onSelectMarker ? 'auto' : 'none' }]}>
+			<MapView
+				provider={PROVIDER_GOOGLE}
+				style={StyleSheet.absoluteFill}
+				customMapStyle={createMapStyle(colors)}
+				initialRegion={initialRegion}
+				mapPadding={canSetPadding ? padding : undefined}
+				onMapReady={() => setCanSetPadding(true)}
+				onRegionChangeComplete={(region) => onChangeRegion?.(region)}
+				moveOnMarkerPress={false}
+				pitchEnabled={false}
+				rotateEnabled={false}
+				toolbarEnabled={false}
+			>
+				<Markers markers={markers} onSelect={onSelectMarker} />
+			</MapView>
+		</View>
 	);
 }
 
