@@ -29,6 +29,7 @@ function createMapStyle(colors) {
 /**
  * A Google map of `markers`, each `{ id, lat, lng, label, anchor, content, zIndex }`.
  * It accepts gestures only with `onSelectMarker`. `bottomInset` is the height that an overlay covers.
+ * Other props go to MapView.
  */
 export function DeviceMap({
 	initialRegion,
@@ -36,6 +37,7 @@ export function DeviceMap({
 	onSelectMarker,
 	onChangeRegion,
 	bottomInset = 0,
+	...props
 }) {
 	const colors = useThemeColors();
 	// Android crashes if the padding is set after layout but before the map is ready.
@@ -57,6 +59,7 @@ export function DeviceMap({
 				pitchEnabled={false}
 				rotateEnabled={false}
 				toolbarEnabled={false}
+				{...props}
 			>
 				<Markers markers={markers} onSelect={onSelectMarker} />
 			</MapView>
