@@ -20,6 +20,14 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 	message: 'Imports run one way. See LAYERS in eslint.config.js.',
 }));
 
+// Metro bundles all that a module imports, used or not. Zod 4 alone would add 0.9 MB.
+const oversizedImports = [
+	{ name: 'zod', message: "Import 'zod/v3'." },
+	{ name: '@hookform/resolvers/zod', message: "Import '@hookform/resolvers/standard-schema'." },
+	{ name: 'date-fns', message: "Import one function, such as 'date-fns/format'." },
+	{ name: '@expo/vector-icons', message: "Import '@expo/vector-icons/Ionicons'." },
+];
+
 module.exports = defineConfig([
 	globalIgnores(['**/.expo', '**/dist', 'api/schema.d.ts', 'coverage', 'server']),
 	expoConfig,
@@ -29,6 +37,7 @@ module.exports = defineConfig([
 			curly: 'error',
 			'max-lines': ['error', 300],
 			'no-nested-ternary': 'error',
+			'no-restricted-imports': ['error', { paths: oversizedImports }],
 			'prefer-const': 'error',
 		},
 	},

@@ -5,7 +5,7 @@ import { joinDetails } from '@/lib/format';
  * @typedef {{ kind: string, term: string, termCode: string | null }} Subject
  * @typedef {{ label: string, city: string | null, lat: number, lng: number }} Place
  * @typedef {{ place: Place | null, radiusMiles: number }} SearchArea
- * @typedef {import('zod').infer<typeof import('@/schemas/search').searchSchema>} Search
+ * @typedef {import('zod/v3').infer<typeof import('@/schemas/search').searchSchema>} Search
  */
 
 /** Returns the Search for a Subject within a SearchArea. */

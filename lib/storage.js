@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
  * Reads the JSON value at `key`. A value that is missing, unreadable or invalid under `schema`
  * reads as null and stays in storage.
  * @param {string} key
- * @param {import('zod').ZodType} schema
+ * @param {import('zod/v3').ZodType} schema
  */
 export async function readValue(key, schema) {
 	try {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { formatShortMoney } from '@/lib/format';
 import { parseMoney, parsePercent } from '@/lib/parseAmount';
@@ -8,13 +8,10 @@ const MAX_AMOUNT = 1_000_000;
 const money = z
 	.string()
 	.transform(parseMoney)
-	.pipe(
-		z
-			.string('Enter dollars and cents, like 25 or 1,500.00.')
-			.refine(
-				(amount) => Number(amount) <= MAX_AMOUNT,
-				`Enter ${formatShortMoney(MAX_AMOUNT)} or less.`,
-			),
+	.refine((amount) => amount !== null, 'Enter dollars and cents, like 25 or 1,500.00.')
+	.refine(
+		(amount) => Number(amount) <= MAX_AMOUNT,
+		`Enter ${formatShortMoney(MAX_AMOUNT)} or less.`,
 	);
 
 const percent = z

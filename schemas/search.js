@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
 	MAX_TERM_LENGTH,
@@ -15,15 +15,18 @@ const optionalText = z
 	.transform((text) => text || null);
 const latitude = z.coerce.number().min(-90).max(90);
 const longitude = z.coerce.number().min(-180).max(180);
-const radiusMiles = z.coerce.number().pipe(z.literal(RADII_MILES));
+const radiusMiles = z.coerce.number().refine((radius) => RADII_MILES.includes(radius));
 const kind = z.enum(Object.keys(SEARCH_KINDS));
 
 export const termSchema = z
 	.string()
-	.trim()
-	.overwrite((text) => text.replace(/\s+/g, ' '))
-	.min(MIN_TERM_LENGTH, `Type at least ${MIN_TERM_LENGTH} characters.`)
-	.max(MAX_TERM_LENGTH, `Use ${MAX_TERM_LENGTH} characters or fewer.`);
+	.transform((text) => text.trim().replace(/\s+/g, ' '))
+	.pipe(
+		z
+			.string()
+			.min(MIN_TERM_LENGTH, `Type at least ${MIN_TERM_LENGTH} characters.`)
+			.max(MAX_TERM_LENGTH, `Use ${MAX_TERM_LENGTH} characters or fewer.`),
+	);
 
 export const searchFormSchema = z.object({ term: termSchema });
 
@@ -40,7 +43,7 @@ export const searchSchema = z.object({
 
 export const recentSearchSchema = searchSchema.extend({
 	id: z.string(),
-	createdAt: z.iso.datetime(),
+	createdAt: z.string().datetime(),
 });
 
 export const searchAreaSchema = z.object({

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { costFields, snapshotFields, timestamp } from '@/schemas/storedSnapshot';
 
@@ -13,15 +13,17 @@ const providerFields = {
 };
 
 const estimateFields = {
-	quote: z.looseObject({ averagePrice: z.string() }).nullable(),
-	estimate: z.looseObject(costFields).nullable(),
+	quote: z.object({ averagePrice: z.string() }).passthrough().nullable(),
+	estimate: z.object(costFields).passthrough().nullable(),
 };
 
-const providerCost = z.looseObject({
-	...estimateFields,
-	service: z.looseObject({ label: z.string() }),
-	asOf: timestamp,
-});
+const providerCost = z
+	.object({
+		...estimateFields,
+		service: z.object({ label: z.string() }).passthrough(),
+		asOf: timestamp,
+	})
+	.passthrough();
 
 const bookmarkFields = { id: z.string(), title: z.string(), createdAt: timestamp };
 
@@ -31,21 +33,23 @@ export const storedBookmarkSchema = z.discriminatedUnion('target', [
 		target: z.literal('provider'),
 		providerId: z.string(),
 		serviceCode: z.string().nullable(),
-		snapshot: z.looseObject({
-			...snapshotFields,
-			provider: z.looseObject(providerFields),
-			cost: providerCost.nullable(),
-		}),
+		snapshot: z
+			.object({
+				...snapshotFields,
+				provider: z.object(providerFields).passthrough(),
+				cost: providerCost.nullable(),
+			})
+			.passthrough(),
 	}),
 	z.object({
 		...bookmarkFields,
 		target: z.literal('search'),
-		search: z.looseObject({ kind: z.string(), term: z.string() }),
+		search: z.object({ kind: z.string(), term: z.string() }).passthrough(),
 		snapshot: z
 			.object({
 				...snapshotFields,
-				items: z.array(z.looseObject({ ...providerFields, ...estimateFields })),
-				summary: z.looseObject({ label: z.string() }),
+				items: z.array(z.object({ ...providerFields, ...estimateFields }).passthrough()),
+				summary: z.object({ label: z.string() }).passthrough(),
 			})
 			.nullable(),
 	}),

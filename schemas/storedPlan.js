@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const storedLinkSchema = z.object({
 	id: z.string(),
@@ -13,13 +13,15 @@ export const storedLinkSchema = z.object({
 });
 
 const money = z.string().nullable();
-const accumulator = z.looseObject({ total: money, met: money, remaining: money });
+const accumulator = z.object({ total: money, met: money, remaining: money }).passthrough();
 const accumulators = z.object({ deductible: accumulator, oopMax: accumulator });
 
-export const storedBenefitsSchema = z.looseObject({
-	resetsOn: z.iso.date(),
-	fetchedAt: z.iso.datetime({ offset: true }),
-	member: accumulators,
-	family: accumulators,
-	rules: z.array(z.looseObject({ category: z.string() })),
-});
+export const storedBenefitsSchema = z
+	.object({
+		resetsOn: z.string().date(),
+		fetchedAt: z.string().datetime({ offset: true }),
+		member: accumulators,
+		family: accumulators,
+		rules: z.array(z.object({ category: z.string() }).passthrough()),
+	})
+	.passthrough();

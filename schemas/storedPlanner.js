@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_QUANTITY } from '@/lib/plannerItems';
 import { costFields, snapshotFields, timestamp } from '@/schemas/storedSnapshot';
@@ -9,20 +9,22 @@ export const storedPlannerItemSchema = z.object({
 	serviceCode: z.string(),
 	serviceLabel: z.string(),
 	isPreventive: z.boolean(),
-	quantity: z.int().min(1).max(MAX_QUANTITY),
-	position: z.int(),
+	quantity: z.number().int().min(1).max(MAX_QUANTITY),
+	position: z.number().int(),
 });
 
-const plannerEstimate = z.looseObject({
-	...costFields,
-	items: z.array(z.looseObject({ status: z.string() })),
-});
+const plannerEstimate = z
+	.object({
+		...costFields,
+		items: z.array(z.object({ status: z.string() }).passthrough()),
+	})
+	.passthrough();
 
 export const storedPlannerSnapshotSchema = z.object({
 	...snapshotFields,
 	thisYear: plannerEstimate,
 	afterReset: plannerEstimate,
-	resetsOn: z.iso.date(),
+	resetsOn: z.string().date(),
 	asOf: timestamp,
 	isStale: z.boolean(),
 });

@@ -1,7 +1,7 @@
 // The fields that stored bookmarks and the stored planner estimate have in common.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-export const timestamp = z.iso.datetime({ offset: true });
+export const timestamp = z.string().datetime({ offset: true });
 
 export const snapshotFields = {
 	savedAt: timestamp,
@@ -11,5 +11,5 @@ export const snapshotFields = {
 export const costFields = {
 	yourCost: z.string(),
 	planPays: z.string(),
-	alternatives: z.array(z.looseObject({ yourCost: z.string() })),
+	alternatives: z.array(z.object({ yourCost: z.string() }).passthrough()),
 };

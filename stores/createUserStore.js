@@ -17,7 +17,7 @@ function replaceEntry(entries, id, entry) {
  * `saveEntry` and `removeEntry` change the state at once. If the write fails, they undo the change
  * and reject, unless `isCache` says that the server holds the original.
  *
- * @param {{ name: string, version: number, schema: import('zod').ZodType, isCache?: boolean }} options
+ * @param {{ name: string, version: number, schema: import('zod/v3').ZodType, isCache?: boolean }} options
  */
 export function createUserStore({ name, version, schema, isCache = false }) {
 	return create((set, get) => {

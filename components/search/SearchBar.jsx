@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { searchFormSchema } from '@/schemas/search';
 /** Owns the typed text, so that a keystroke re-renders nothing else. Submits only a valid term. */
 export function SearchBar({ initialTerm, onChangeText, onSubmit, onCancel, ...fieldProps }) {
 	const { control, handleSubmit } = useForm({
-		resolver: zodResolver(searchFormSchema),
+		resolver: standardSchemaResolver(searchFormSchema),
 		defaultValues: { term: initialTerm },
 	});
 	const { field, fieldState } = useController({ control, name: 'term' });
