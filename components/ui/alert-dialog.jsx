@@ -2,12 +2,10 @@ import * as Dialog from '@rn-primitives/alert-dialog';
 import { Modal, ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { SheetOverlay, useIsInSheet } from '@/components/ui/sheet-layers';
 import { Text } from '@/components/ui/text';
 
-/**
- * Confirms a destructive action. It is a native modal: to show it above a PageSheet,
- * render it among the sheet's children.
- */
+/** Confirms a destructive action. To show it above a PageSheet, render it among its children. */
 export function AlertDialog({
 	isOpen,
 	title,
@@ -18,8 +16,10 @@ export function AlertDialog({
 	onConfirm,
 	onCancel,
 }) {
+	const Container = useIsInSheet() ? SheetOverlay : DialogModal;
+
 	return (
-		<Modal visible={isOpen} transparent animationType="fade" onRequestClose={onCancel}>
+		<Container isOpen={isOpen} onClose={onCancel}>
 			<ScrollView
 				className="bg-black/60"
 				contentContainerClassName="grow items-center justify-center px-6 py-16"
@@ -50,6 +50,14 @@ export function AlertDialog({
 					</Dialog.Content>
 				</Dialog.Root>
 			</ScrollView>
+		</Container>
+	);
+}
+
+function DialogModal({ isOpen, onClose, children }) {
+	return (
+		<Modal visible={isOpen} transparent animationType="fade" onRequestClose={onClose}>
+			{children}
 		</Modal>
 	);
 }
