@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { AppState } from 'react-native';
 
 /**
  * Reports the current connection state, and then each change.
@@ -6,18 +7,32 @@ import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
  * @returns {() => void} A function that unsubscribes.
  */
 export function subscribeToNetwork(listener) {
-	let hasReceivedEvent = false;
+	let eventCount = 0;
 
-	const subscription = addNetworkStateListener(({ isConnected }) => {
-		hasReceivedEvent = true;
+	async function reportCurrentState() {
+		const initialEventCount = eventCount;
+		const { isConnected } = await getNetworkStateAsync();
+		if (eventCount === initialEventCount) {
+			listener(isConnected);
+		}
+	}
+
+	// Android sends no event when the app starts without a network.
+	reportCurrentState();
+
+	const networkSubscription = addNetworkStateListener(({ isConnected }) => {
+		eventCount += 1;
 		listener(isConnected);
 	});
-	// Android sends no event when the app starts without a network.
-	getNetworkStateAsync().then(({ isConnected }) => {
-		if (!hasReceivedEvent) {
-			listener(isConnected);
+	// Android reports no network while it blocks a background app, and sends no event afterwards.
+	const appStateSubscription = AppState.addEventListener('change', (state) => {
+		if (state === 'active') {
+			reportCurrentState();
 		}
 	});
 
-	return () => subscription.remove();
+	return () => {
+		networkSubscription.remove();
+		appStateSubscription.remove();
+	};
 }

@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { AppState } from 'react-native';
 
 import { subscribeToNetwork } from '@/adapters/network';
 
@@ -28,4 +29,17 @@ test('a late initial state does not replace a newer event', async () => {
 	await initialState;
 
 	expect(listener.mock.calls).toEqual([[true]]);
+});
+
+test('reads the state again when the app returns to the foreground', async () => {
+	addNetworkStateListener.mockImplementationOnce((emit) => emit({ isConnected: false }));
+	subscribeToNetwork(listener);
+	const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+	const foregroundState = Promise.resolve({ isConnected: true });
+	getNetworkStateAsync.mockReturnValue(foregroundState);
+
+	emitAppState('active');
+	await foregroundState;
+
+	expect(listener).toHaveBeenLastCalledWith(true);
 });
