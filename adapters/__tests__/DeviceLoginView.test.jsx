@@ -34,6 +34,12 @@ test('reports a redirect that arrives only as a navigation', () => {
 	expect(onUrlChange).toHaveBeenCalledWith(FINAL_URL);
 });
 
+test.each(['', 'about:blank'])('does not report %j as a page', (url) => {
+	renderWebView().onNavigationStateChange({ url });
+
+	expect(onUrlChange).not.toHaveBeenCalled();
+});
+
 test('injects no script and opens no bridge', () => {
 	const propNames = Object.keys(renderWebView());
 
