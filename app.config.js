@@ -17,7 +17,7 @@ function getSignInSchemes() {
 }
 
 const plugins = [
-	'expo-router',
+	['expo-router', { sitemap: false }],
 	'expo-font',
 	'expo-status-bar',
 	'expo-web-browser',
