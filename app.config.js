@@ -1,4 +1,6 @@
 // Adds the settings of a native build to app.json.
+const { withAndroidManifest, withInfoPlist } = require('expo/config-plugins');
+
 const palette = require('./constants/palette.json');
 
 const APPLICATION_ID = 'com.forecost.app';
@@ -16,7 +18,20 @@ function getSignInSchemes() {
 	return facebookAppId ? [APPLICATION_ID, `fb${facebookAppId}`] : [APPLICATION_ID];
 }
 
+/** Returns a mod that fails `expo prebuild` if the environment variable `name` is empty. */
+function requireVariable(name) {
+	return (config) => {
+		if (!process.env[name]) {
+			throw new Error(`A native build needs ${name}.`);
+		}
+		return config;
+	};
+}
+
 const plugins = [
+	// A binary that is built without its key crashes when it shows a map.
+	(config) => withAndroidManifest(config, requireVariable('GOOGLE_MAPS_ANDROID_API_KEY')),
+	(config) => withInfoPlist(config, requireVariable('GOOGLE_MAPS_IOS_API_KEY')),
 	['expo-router', { sitemap: false }],
 	'expo-font',
 	'expo-status-bar',

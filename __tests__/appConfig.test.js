@@ -1,12 +1,15 @@
 import { execFileSync } from 'node:child_process';
 
 /** Runs Expo's config plugins as a release build does, and returns the native files' contents. */
-function introspectRelease(apiUrl) {
+function introspectRelease(overrides) {
 	const env = {
 		...process.env,
 		NODE_ENV: 'production',
 		EXPO_NO_DOTENV: '1',
-		EXPO_PUBLIC_API_URL: apiUrl,
+		EXPO_PUBLIC_API_URL: 'https://api.forecost.example',
+		GOOGLE_MAPS_ANDROID_API_KEY: 'android-key',
+		GOOGLE_MAPS_IOS_API_KEY: 'ios-key',
+		...overrides,
 	};
 	const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
 		env,
@@ -16,15 +19,24 @@ function introspectRelease(apiUrl) {
 }
 
 test.each(['http://api.forecost.example', ''])('a release refuses the API address %j', (apiUrl) => {
-	expect(() => introspectRelease(apiUrl)).toThrow('needs an https:// EXPO_PUBLIC_API_URL');
+	expect(() => introspectRelease({ EXPO_PUBLIC_API_URL: apiUrl })).toThrow(
+		'needs an https:// EXPO_PUBLIC_API_URL',
+	);
 });
+
+test.each(['GOOGLE_MAPS_ANDROID_API_KEY', 'GOOGLE_MAPS_IOS_API_KEY'])(
+	'a release needs %s',
+	(name) => {
+		expect(() => introspectRelease({ [name]: '' })).toThrow(`needs ${name}`);
+	},
+);
 
 describe('a release', () => {
 	let infoPlist;
 	let manifest;
 
 	beforeAll(() => {
-		const { ios, android } = introspectRelease('https://api.forecost.example');
+		const { ios, android } = introspectRelease();
 		infoPlist = ios.infoPlist;
 		manifest = android.manifest.manifest;
 	});
