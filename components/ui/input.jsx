@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { FieldError } from '@/components/ui/field-error';
 import { Icon } from '@/components/ui/icon';
-import { MAX_FONT_SCALE, Text } from '@/components/ui/text';
+import { MAX_FONT_SCALE } from '@/components/ui/text';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { cn } from '@/lib/cn';
 
@@ -36,11 +37,7 @@ export function Input({ icon, trailing, error, onBlur, ...props }) {
 				/>
 				{trailing}
 			</View>
-			{error ? (
-				<Text variant="note" role="alert" aria-live="polite" className="text-destructive">
-					{error}
-				</Text>
-			) : null}
+			<FieldError message={error} />
 		</View>
 	);
 }
