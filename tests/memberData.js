@@ -6,11 +6,11 @@ import { addBookmark } from '@/stores/bookmarks';
 import { useLinkStore } from '@/stores/link';
 import { addPlannerItem } from '@/stores/planner';
 import { loadUserData } from '@/stores/userData';
-import { buildProvider, buildQuoteResponse, buildService, PLAN } from '@/tests/estimateBuilders';
-import { buildLink, USER } from '@/tests/memberFixtures';
+import { buildProvider, buildQuoteResponse, buildService } from '@/tests/fixtures/estimates';
+import { buildLink, PLAN, USER } from '@/tests/fixtures/member';
 
 export function storeLink(overrides) {
-	return useLinkStore.getState().saveEntry('current', buildLink({ ...PLAN, ...overrides }));
+	return useLinkStore.getState().saveEntry('current', buildLink(overrides));
 }
 
 export async function loadLinkedMember() {

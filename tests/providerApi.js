@@ -3,7 +3,7 @@ import { act, waitFor } from '@testing-library/react-native';
 
 import { fetchComparison, fetchProviderServices, fetchQuote, fetchReviews } from '@/api/providers';
 import { queryClient } from '@/api/queryClient';
-import { buildQuoteResponse } from '@/tests/estimateBuilders';
+import { buildQuoteResponse } from '@/tests/fixtures/estimates';
 
 /** Answers the quote of the knee MRI, and every other request about its provider with no items. */
 export function stubProviderApi() {
@@ -17,5 +17,5 @@ export function stubProviderApi() {
 export async function waitForRequests() {
 	await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 	// React Query notifies components in a later task.
-	await act(() => new Promise((resolve) => setTimeout(resolve)));
+	await act(() => jest.advanceTimersByTimeAsync(0));
 }

@@ -3,13 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { fetchProviders } from '@/api/providers';
 import { Results } from '@/components/results/Results';
-import { buildProviderRow, buildSearch, buildSearchSummary } from '@/tests/estimateBuilders';
+import { buildProviderPage, buildSearch } from '@/tests/fixtures/search';
 import { renderWithProviders } from '@/tests/renderWithProviders';
-
-export function buildProviderPage({ rows = [{}], nextCursor = null, ...summary } = {}) {
-	const items = rows.map((row, index) => buildProviderRow({ id: `provider-${index}`, ...row }));
-	return { items, nextCursor, summary: buildSearchSummary(summary) };
-}
 
 /** Renders Results for the reply that `fetchProviders` is mocked with, and waits for it. */
 export async function renderResults(search) {

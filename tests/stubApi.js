@@ -3,7 +3,7 @@ import { ApiError } from '@/api/ApiError';
 import { sendRequest } from '@/api/client';
 import { restoreSession, signIn } from '@/stores/session';
 import { createFakeSecureStorage } from '@/tests/createFakeAdapters';
-import { buildLink, USER } from '@/tests/memberFixtures';
+import { buildLink, USER } from '@/tests/fixtures/member';
 
 /** Returns the error of a request that the server refused with `code`. */
 export function buildApiError(status, code) {

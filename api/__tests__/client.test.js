@@ -23,10 +23,6 @@ beforeEach(async () => {
 	await restoreTokens(createFakeSecureStorage());
 });
 
-afterEach(() => {
-	jest.useRealTimers();
-});
-
 test('sends the session token and the link token', async () => {
 	await saveToken('sessionToken', 'session-token');
 	await saveToken('linkToken', 'link-token');
@@ -71,7 +67,6 @@ test.each([
 });
 
 test('classifies a network error after 10 seconds as a timeout', async () => {
-	jest.useFakeTimers();
 	mockTransport.mockImplementation(async () => {
 		jest.advanceTimersByTime(10_000);
 		throw new AxiosError('', 'ERR_NETWORK');

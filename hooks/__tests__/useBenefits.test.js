@@ -3,7 +3,7 @@ import { subHours } from 'date-fns/subHours';
 
 import { useBenefits } from '@/hooks/useBenefits';
 import { useBenefitsStore } from '@/stores/benefits';
-import { buildBenefits } from '@/tests/memberFixtures';
+import { buildBenefits } from '@/tests/fixtures/member';
 import { createWrapper } from '@/tests/renderWithProviders';
 import { buildApiError, signInLinkedUser, stubApi } from '@/tests/stubApi';
 

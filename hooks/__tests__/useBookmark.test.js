@@ -4,12 +4,8 @@ import { act, renderHook } from '@testing-library/react-native';
 import { showToast } from '@/components/ui/toast';
 import { useSearchBookmark } from '@/hooks/useBookmark';
 import { MAX_BOOKMARK_COUNT } from '@/stores/bookmarks';
-import {
-	buildEstimate,
-	buildProviderRow,
-	buildSearch,
-	buildSearchSummary,
-} from '@/tests/estimateBuilders';
+import { buildEstimate } from '@/tests/fixtures/estimates';
+import { buildProviderRow, buildSearch, buildSearchSummary } from '@/tests/fixtures/search';
 import { bookmarkProviders, loadLinkedMember } from '@/tests/memberData';
 
 jest.mock('@/components/ui/toast', () => ({ showToast: jest.fn() }));

@@ -5,7 +5,7 @@ import { io } from 'socket.io-client';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { getLink } from '@/stores/link';
 import { signOut } from '@/stores/session';
-import { buildLink } from '@/tests/memberFixtures';
+import { buildLink } from '@/tests/fixtures/member';
 import { createWrapper } from '@/tests/renderWithProviders';
 import { signInLinkedUser, stubApi } from '@/tests/stubApi';
 

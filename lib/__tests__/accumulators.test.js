@@ -1,5 +1,5 @@
 import { describeProgress, describeSource } from '@/lib/accumulators';
-import { buildAccumulator } from '@/tests/memberFixtures';
+import { buildAccumulator } from '@/tests/fixtures/member';
 
 test('states what is left, what is met and the source', () => {
 	expect(describeProgress(buildAccumulator('2000.00', '1500.00', '500.00'))).toEqual({

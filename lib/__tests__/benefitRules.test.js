@@ -1,5 +1,5 @@
 import { describeConditions, formatRuleCost, isFree } from '@/lib/benefitRules';
-import { buildCategoryBenefit, buildRule } from '@/tests/memberFixtures';
+import { buildCategoryBenefit, buildRule } from '@/tests/fixtures/member';
 
 test.each([
 	['$50 + 20%', buildRule()],

@@ -1,5 +1,5 @@
 import { buildProviderTarget, buildSearchTarget } from '@/lib/bookmarkTargets';
-import { buildSearch } from '@/tests/estimateBuilders';
+import { buildSearch } from '@/tests/fixtures/search';
 
 const getSearchId = (overrides) => buildSearchTarget(buildSearch(overrides)).id;
 

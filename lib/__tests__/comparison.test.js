@@ -1,5 +1,6 @@
 import { compareAttributes, markLowestCosts } from '@/lib/comparison';
-import { buildEstimate, buildProviderRow } from '@/tests/estimateBuilders';
+import { buildEstimate } from '@/tests/fixtures/estimates';
+import { buildProviderRow } from '@/tests/fixtures/search';
 
 const buildRows = (...costs) =>
 	costs.map((yourCost) => buildProviderRow({ estimate: yourCost && buildEstimate({ yourCost }) }));

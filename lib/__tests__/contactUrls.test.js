@@ -1,5 +1,5 @@
 import { getCallUrl, getDirectionsUrl } from '@/lib/contactUrls';
-import { buildProvider } from '@/tests/estimateBuilders';
+import { buildProvider } from '@/tests/fixtures/estimates';
 
 describe('getCallUrl', () => {
 	test('dials the number without separators', () => {

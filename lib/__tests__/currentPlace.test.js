@@ -3,8 +3,6 @@ import { createFakeAdapters } from '@/tests/createFakeAdapters';
 
 const createLocation = (status) => createFakeAdapters({ permission: { status } }).location;
 
-afterEach(() => jest.useRealTimers());
-
 test('the first use asks for permission', async () => {
 	const location = createLocation('undetermined');
 	location.requestPermission.mockResolvedValue({ status: 'granted' });
@@ -20,7 +18,6 @@ test('after a denial it does not ask again by itself', async () => {
 });
 
 test('a position that never arrives is a timeout', async () => {
-	jest.useFakeTimers();
 	const location = createLocation('granted');
 	location.getPosition.mockReturnValue(new Promise(() => {}));
 

@@ -1,5 +1,5 @@
 import { describeMemberLines, describePlanLine, getCostSegments } from '@/lib/estimateLines';
-import { buildEstimate, buildLine, buildQuote } from '@/tests/estimateBuilders';
+import { buildEstimate, buildLine, buildQuote } from '@/tests/fixtures/estimates';
 
 const describeLines = (lines, quote = buildQuote()) =>
 	describeMemberLines(quote, buildEstimate({ lines }));

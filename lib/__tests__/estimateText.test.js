@@ -1,5 +1,5 @@
 import { describeAlternative, getCostHeadline, listCostCaveats } from '@/lib/estimateText';
-import { buildEstimate, buildQuote, buildQuoteResponse } from '@/tests/estimateBuilders';
+import { buildEstimate, buildQuote, buildQuoteResponse } from '@/tests/fixtures/estimates';
 
 test.each([
 	['second_tier', null, '$90.00 in your plan’s second tier'],

@@ -1,5 +1,6 @@
 import { buildPins, selectLabelledPins } from '@/lib/mapPins';
-import { buildEstimate, buildProviderRow } from '@/tests/estimateBuilders';
+import { buildEstimate } from '@/tests/fixtures/estimates';
+import { buildProviderRow } from '@/tests/fixtures/search';
 
 const buildRow = (yourCost, overrides) =>
 	buildProviderRow({ estimate: yourCost && buildEstimate({ yourCost }), ...overrides });

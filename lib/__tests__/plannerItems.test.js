@@ -1,5 +1,5 @@
 import { listItemNotes, matchesItems } from '@/lib/plannerItems';
-import { buildItemEstimate } from '@/tests/estimateBuilders';
+import { buildItemEstimate } from '@/tests/fixtures/planner';
 
 const MRI = { providerId: 'barton', serviceCode: '73721', quantity: 1 };
 const THERAPY = { providerId: 'zilker', serviceCode: '97110', quantity: 8 };

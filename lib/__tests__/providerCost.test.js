@@ -1,12 +1,7 @@
 import { buildCostFromQuote, buildCostFromRow, listCostFigures } from '@/lib/providerCost';
 import { removeCostBenefits } from '@/lib/snapshots';
-import {
-	buildEstimate,
-	buildProviderRow,
-	buildQuote,
-	buildQuoteResponse,
-	buildSearchSummary,
-} from '@/tests/estimateBuilders';
+import { buildEstimate, buildQuote, buildQuoteResponse } from '@/tests/fixtures/estimates';
+import { buildProviderRow, buildSearchSummary } from '@/tests/fixtures/search';
 
 const buildCost = (overrides) => buildCostFromQuote(buildQuoteResponse(overrides));
 const listLabels = (cost) => listCostFigures(cost).map(({ label }) => label);

@@ -7,12 +7,10 @@ import {
 import {
 	buildEstimate,
 	buildProvider,
-	buildProviderRow,
 	buildQuoteResponse,
-	buildSearch,
-	buildSearchSummary,
 	buildService,
-} from '@/tests/estimateBuilders';
+} from '@/tests/fixtures/estimates';
+import { buildProviderRow, buildSearch, buildSearchSummary } from '@/tests/fixtures/search';
 
 const shareProvider = (cost) => buildProviderShare(selectShareFields(buildProvider(), cost));
 

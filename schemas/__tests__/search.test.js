@@ -1,6 +1,6 @@
 import { getResultsHref } from '@/lib/searchRoutes';
 import { searchEntryParamsSchema, searchSchema, termSchema } from '@/schemas/search';
-import { buildSearch } from '@/tests/estimateBuilders';
+import { buildSearch } from '@/tests/fixtures/search';
 
 test.each([
 	[1, false],

@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { MAX_BOOKMARK_COUNT, refreshSnapshot, useBookmarksStore } from '@/stores/bookmarks';
 import { loadUserData, removeBenefitFigures } from '@/stores/userData';
+import { USER } from '@/tests/fixtures/member';
 import { bookmarkProvider, bookmarkProviders, loadLinkedMember } from '@/tests/memberData';
-import { USER } from '@/tests/memberFixtures';
 
 const listBookmarks = () => Object.values(useBookmarksStore.getState().entries);
 

@@ -3,7 +3,7 @@ import { useBenefitsStore } from '@/stores/benefits';
 import { getLink } from '@/stores/link';
 import { loadLink, saveLink, unlinkInsurance } from '@/stores/linkActions';
 import { getTokens } from '@/stores/tokens';
-import { buildBenefits, buildLink } from '@/tests/memberFixtures';
+import { buildBenefits, buildLink } from '@/tests/fixtures/member';
 import { buildApiError, signInLinkedUser, stubApi } from '@/tests/stubApi';
 
 jest.mock('@/api/client');

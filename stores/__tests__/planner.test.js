@@ -4,9 +4,9 @@ import { MAX_PLANNER_ITEM_COUNT } from '@/lib/plannerItems';
 import { buildPlannerSnapshot } from '@/lib/snapshots';
 import { movePlannerItem, usePlannerItems, usePlannerSnapshotStore } from '@/stores/planner';
 import { loadUserData, removeBenefitFigures } from '@/stores/userData';
-import { buildPlannerResponse } from '@/tests/estimateBuilders';
+import { USER } from '@/tests/fixtures/member';
+import { buildPlannerResponse } from '@/tests/fixtures/planner';
 import { loadLinkedMember, planService } from '@/tests/memberData';
-import { USER } from '@/tests/memberFixtures';
 
 function listServiceCodes() {
 	return renderHook(usePlannerItems).result.current.map((item) => item.serviceCode);

@@ -6,7 +6,7 @@ import {
 	useRecentSearches,
 	useRecentSearchesStore,
 } from '@/stores/recentSearches';
-import { buildSearch } from '@/tests/estimateBuilders';
+import { buildSearch } from '@/tests/fixtures/search';
 
 const loadUser = (userId) => useRecentSearchesStore.getState().loadEntries(userId);
 
@@ -23,11 +23,8 @@ async function readStoredTerms(userId = 'user-1') {
 }
 
 beforeEach(async () => {
-	jest.useFakeTimers();
 	await loadUser('user-1');
 });
-
-afterEach(() => jest.useRealTimers());
 
 test('a duplicate moves to the top, whatever its case', async () => {
 	await saveSearches({ term: 'MRI' }, { term: 'X-ray' }, { term: 'mri' });

@@ -11,7 +11,7 @@ import {
 	useSessionStore,
 } from '@/stores/session';
 import { createFakeSecureStorage } from '@/tests/createFakeAdapters';
-import { buildBenefits, USER } from '@/tests/memberFixtures';
+import { buildBenefits, USER } from '@/tests/fixtures/member';
 import { resetMemory } from '@/tests/resetMemory';
 import { buildApiError, signInLinkedUser, stubApi } from '@/tests/stubApi';
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { BenefitsSheet } from '@/components/benefits/BenefitsSheet';
-import { buildBenefits, buildCategoryBenefit } from '@/tests/memberFixtures';
+import { buildBenefits, buildCategoryBenefit } from '@/tests/fixtures/member';
 import { renderWithProviders } from '@/tests/renderWithProviders';
 import { buildApiError, getSentBodies, signInLinkedUser, stubApi } from '@/tests/stubApi';
 

@@ -6,7 +6,7 @@ import { buildSearchTarget } from '@/lib/bookmarkTargets';
 import * as bookmarkText from '@/lib/bookmarkText';
 import { getResultsHref } from '@/lib/searchRoutes';
 import { addBookmark, MAX_BOOKMARK_COUNT } from '@/stores/bookmarks';
-import { buildSearch } from '@/tests/estimateBuilders';
+import { buildSearch } from '@/tests/fixtures/search';
 import {
 	bookmarkProvider,
 	bookmarkProviders,
@@ -75,13 +75,12 @@ test.each([{ planId: 'gold' }, { planYear: 2028 }])(
 
 test('renders no other row when bookmark 200 is added', async () => {
 	await bookmarkProviders(MAX_BOOKMARK_COUNT - 1);
-	// A later clock puts the new bookmark first, and holds back the list's own batches.
-	jest.useFakeTimers({ now: Date.now() + 1000 });
+	// A later `createdAt` puts the new bookmark first.
+	jest.advanceTimersByTime(1000);
 	renderWithProviders(<BookmarksScreen />);
 	const describeBookmark = jest.spyOn(bookmarkText, 'describeBookmark');
 
 	await act(() => bookmarkProvider());
-	jest.useRealTimers();
 
 	expect(describeBookmark.mock.calls).toMatchObject([[{ title: 'Barton Creek Radiology' }]]);
 });

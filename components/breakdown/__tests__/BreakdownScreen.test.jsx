@@ -7,11 +7,11 @@ import { getProviderHref } from '@/lib/providerRoutes';
 import {
 	buildEstimate,
 	buildLine,
-	buildProviderRow,
 	buildQuote,
 	buildQuoteResponse,
 	buildService,
-} from '@/tests/estimateBuilders';
+} from '@/tests/fixtures/estimates';
+import { buildProviderRow } from '@/tests/fixtures/search';
 import { loadLinkedMember } from '@/tests/memberData';
 import { stubProviderApi, waitForRequests } from '@/tests/providerApi';
 import { renderWithProviders } from '@/tests/renderWithProviders';

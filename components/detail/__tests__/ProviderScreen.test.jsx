@@ -8,7 +8,7 @@ import {
 	buildProvider,
 	buildQuoteResponse,
 	buildService,
-} from '@/tests/estimateBuilders';
+} from '@/tests/fixtures/estimates';
 import { loadLinkedMember } from '@/tests/memberData';
 import { pressControl } from '@/tests/pressControl';
 import { stubProviderApi, waitForRequests } from '@/tests/providerApi';

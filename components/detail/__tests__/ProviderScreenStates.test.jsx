@@ -6,13 +6,8 @@ import { fetchQuote } from '@/api/providers';
 import ProviderScreen from '@/app/providers/[id]/index';
 import { useOpenProvider } from '@/hooks/useOpenProvider';
 import { useBookmarksStore } from '@/stores/bookmarks';
-import {
-	buildEstimate,
-	buildProviderRow,
-	buildQuoteResponse,
-	buildSearch,
-	buildSearchSummary,
-} from '@/tests/estimateBuilders';
+import { buildEstimate, buildQuoteResponse } from '@/tests/fixtures/estimates';
+import { buildProviderRow, buildSearch, buildSearchSummary } from '@/tests/fixtures/search';
 import { bookmarkProvider, loadLinkedMember, storeLink } from '@/tests/memberData';
 import { stubProviderApi, waitForRequests } from '@/tests/providerApi';
 import { createWrapper, renderWithProviders } from '@/tests/renderWithProviders';

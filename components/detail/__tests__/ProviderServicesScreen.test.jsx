@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fetchProvider, fetchProviderServices } from '@/api/providers';
 import ProviderServicesScreen from '@/app/providers/[id]/services';
-import { buildProvider, buildQuoteResponse, buildService } from '@/tests/estimateBuilders';
+import { buildProvider, buildQuoteResponse, buildService } from '@/tests/fixtures/estimates';
 import { renderWithProviders } from '@/tests/renderWithProviders';
 import { buildApiError } from '@/tests/stubApi';
 

@@ -5,14 +5,13 @@ import { router } from 'expo-router';
 import HomeScreen from '@/app/(tabs)/index';
 import { saveRecentSearch } from '@/stores/recentSearches';
 import { saveSearchArea } from '@/stores/searchArea';
-import { buildSearch } from '@/tests/estimateBuilders';
+import { buildSearch } from '@/tests/fixtures/search';
 import { loadLinkedMember, storeLink } from '@/tests/memberData';
 import { pressControl } from '@/tests/pressControl';
 import { renderWithProviders } from '@/tests/renderWithProviders';
 
 jest.mock('@/components/benefits/DeductibleMeter');
 jest.mock('expo-router', () => jest.requireActual('@/tests/routerMock'));
-jest.useFakeTimers();
 
 const DALLAS = { label: 'Dallas, TX', city: 'Dallas, TX', lat: 32.78, lng: -96.8 };
 

@@ -5,7 +5,7 @@ import { ApiError } from '@/api/ApiError';
 import { InsurerLogin } from '@/components/link/InsurerLogin';
 import { getLink } from '@/stores/link';
 import { createFakeAdapters } from '@/tests/createFakeAdapters';
-import { buildLink } from '@/tests/memberFixtures';
+import { buildLink } from '@/tests/fixtures/member';
 import { renderWithProviders } from '@/tests/renderWithProviders';
 import { buildApiError, getSentBodies, signInLinkedUser, stubApi } from '@/tests/stubApi';
 

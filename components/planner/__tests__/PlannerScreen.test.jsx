@@ -4,7 +4,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { ApiError } from '@/api/ApiError';
 import { fetchEstimates } from '@/api/estimates';
 import PlannerScreen from '@/app/(tabs)/planner';
-import { buildItemEstimate, buildPlannerResponse } from '@/tests/estimateBuilders';
+import { buildItemEstimate, buildPlannerResponse } from '@/tests/fixtures/planner';
 import { bookmarkProvider, loadLinkedMember, planService } from '@/tests/memberData';
 import { pressControl } from '@/tests/pressControl';
 import { renderWithProviders } from '@/tests/renderWithProviders';

@@ -2,18 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { fetchProviders } from '@/api/providers';
+import { buildProviderPage } from '@/tests/fixtures/search';
 import { loadLinkedMember } from '@/tests/memberData';
 import { pressControl } from '@/tests/pressControl';
-import {
-	buildProviderPage,
-	getLastSearchParams,
-	renderResults,
-	renderResultsPage,
-} from '@/tests/renderResults';
+import { getLastSearchParams, renderResults, renderResultsPage } from '@/tests/renderResults';
 
 jest.mock('@/api/providers');
 jest.mock('expo-router', () => jest.requireActual('@/tests/routerMock'));
-jest.useFakeTimers();
 
 beforeEach(() => loadLinkedMember());
 

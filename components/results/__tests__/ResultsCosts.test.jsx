@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { buildEstimate, buildQuote, buildService } from '@/tests/estimateBuilders';
+import { buildEstimate, buildQuote, buildService } from '@/tests/fixtures/estimates';
 import { loadLinkedMember } from '@/tests/memberData';
 import { pressControl } from '@/tests/pressControl';
 import { renderResultsPage } from '@/tests/renderResults';
 
 jest.mock('@/api/providers');
 jest.mock('expo-router', () => jest.requireActual('@/tests/routerMock'));
-jest.useFakeTimers();
 
 beforeEach(() => loadLinkedMember());
 

@@ -11,7 +11,6 @@ import { renderResults, renderResultsPage } from '@/tests/renderResults';
 
 jest.mock('@/api/providers');
 jest.mock('expo-router', () => jest.requireActual('@/tests/routerMock'));
-jest.useFakeTimers();
 
 beforeEach(() => loadLinkedMember());
 

@@ -47,10 +47,7 @@ async function submitText(text) {
 beforeEach(async () => {
 	await loadLinkedMember();
 	fetchCatalog.mockResolvedValue(buildCatalogPage('MRI'));
-	jest.useFakeTimers();
 });
-
-afterEach(() => jest.useRealTimers());
 
 describe('suggestions', () => {
 	test.each([
