@@ -40,3 +40,22 @@ test('a link to Results with invalid parameters opens Home', async () => {
 	expect(await screen.findByText('Find care')).toBeOnTheScreen();
 	expect(screen).toHavePathname('/');
 });
+
+test('a bookmarked search reopens with its sort and filters', async () => {
+	const { user, adapters } = await launchLinked();
+	await searchFor(user, 'knee MRI');
+	await pressControl(user, 'Sort: Cost');
+	await pressControl(user, 'Rating', 'radio');
+	await pressControl(user, 'Filters');
+	await pressControl(user, 'Leave out hospitals', 'switch');
+	await pressControl(user, 'Show results');
+	await findProviderCards();
+	await pressControl(user, 'Bookmark');
+	await restartApp(adapters);
+
+	await pressControl(user, 'Bookmarks, 1 saved');
+	await pressControl(user, /1 filter/);
+
+	expect(await screen.findByRole('button', { name: 'Sort: Rating' })).toBeOnTheScreen();
+	expect(screen.getByRole('button', { name: 'Filters · 1' })).toBeOnTheScreen();
+});

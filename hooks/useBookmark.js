@@ -1,9 +1,9 @@
 import { impactAsync } from 'expo-haptics';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { reportFailedSave } from '@/components/status/reportFailedSave';
 import { showToast } from '@/components/ui/toast';
-import { buildSearchTarget } from '@/lib/bookmarkTargets';
+import { buildSearchTarget, findBookmarkedTermCode } from '@/lib/bookmarkTargets';
 import { buildSearchSnapshot } from '@/lib/snapshots';
 import {
 	addBookmark,
@@ -45,29 +45,22 @@ export function useBookmark(target, freshContent) {
 	return { isBookmarked: bookmark !== undefined, snapshot: bookmark?.snapshot ?? null, toggle };
 }
 
-/** Returns the bookmark state of `search`. `page` is its fresh first page, or undefined. */
-export function useSearchBookmark(search, page) {
+/** Returns the bookmark state of a search. `page` is its first ProviderPage, once that is loaded. */
+export function useSearchBookmark({ search, sort, filters }, page) {
 	const link = useLink();
-	const { items, summary } = page ?? {};
+	const bookmarks = useBookmarksStore((state) => state.entries);
 	const content = useMemo(
-		() => summary && link?.planId && buildSearchSnapshot({ items, summary }, link),
-		[items, summary, link],
+		() => page && link?.planId && buildSearchSnapshot(page, link),
+		[page, link],
 	);
-	const target = buildSearchTarget(search);
-	const { toggle, ...state } = useBookmark(target, content);
-	// There is no `page` under a filter or another sort, so the last one of each search is kept.
-	const lastContentsRef = useRef(new Map());
 
-	useEffect(() => {
-		if (content) {
-			lastContentsRef.current.set(target.id, content);
-		}
-	}, [target.id, content]);
+	// The code that the server matched makes a typed term and its suggestion one target.
+	const termCode = page
+		? page.summary.termCode
+		: findBookmarkedTermCode(Object.values(bookmarks), search);
+	const target = buildSearchTarget({ ...search, termCode }, sort, filters);
+	const isBookmarkedSort = bookmarks[target.id]?.sort === sort;
+	const { toggle, ...state } = useBookmark(target, isBookmarkedSort && content);
 
-	function toggleSearch() {
-		const lastContent = lastContentsRef.current.get(target.id);
-		return toggle(lastContent?.summary.label ?? search.term, lastContent);
-	}
-
-	return { ...state, toggle: toggleSearch };
+	return { ...state, toggle: () => toggle(page?.summary.label ?? search.term, content) };
 }

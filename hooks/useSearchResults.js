@@ -4,7 +4,6 @@ import { fetchProviders } from '@/api/providers';
 import { buildPlanKey } from '@/api/queryClient';
 import { useSearchBookmark } from '@/hooks/useBookmark';
 import { useCanSearch } from '@/hooks/useCanSearch';
-import { countActiveFilters, listSortOrders } from '@/lib/searches';
 
 function useProviderPages(search, sort, filters) {
 	const { kind, term, termCode, lat, lng, radiusMiles: radius } = search;
@@ -45,14 +44,8 @@ export function useSearchResults(search, sort, filters) {
 	const canSearch = useCanSearch();
 	const query = useProviderPages(search, sort, filters);
 
-	// A bookmark reopens with the default sort and no filters, so only that page is its snapshot.
-	const isDefaultView =
-		sort === listSortOrders(search.kind)[0] && countActiveFilters(filters) === 0;
-	const isFresh = query.isSuccess && !query.isPlaceholderData;
-	const bookmark = useSearchBookmark(
-		search,
-		isDefaultView && isFresh ? query.data.pages[0] : undefined,
-	);
+	const firstPage = query.isPlaceholderData ? undefined : query.data?.pages[0];
+	const bookmark = useSearchBookmark({ search, sort, filters }, firstPage);
 
 	const content = selectContent(query, bookmark.snapshot);
 	const isCurrent = canSearch && !content.snapshot && !query.isRefetchError;

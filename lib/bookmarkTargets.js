@@ -1,3 +1,9 @@
+import { NO_FILTERS } from '@/constants/filters';
+import { CURRENT_LOCATION_LABEL } from '@/lib/currentPlace';
+
+// A bookmark keeps its position, so its label must stay true after the phone has moved.
+const SAVED_LOCATION_LABEL = 'Saved location';
+
 /** Returns the fields that identify the bookmark of a provider, with or without a service. */
 export function buildProviderTarget(providerId, serviceCode = null) {
 	return {
@@ -8,14 +14,29 @@ export function buildProviderTarget(providerId, serviceCode = null) {
 	};
 }
 
-/** Returns the fields that identify the bookmark of `search`, which it holds a copy of. */
-export function buildSearchTarget(search) {
-	const { kind, term, termCode, locationLabel, lat, lng, radiusMiles } = search;
+/**
+ * Returns the fields that identify the bookmark of `search` under `filters`, and holds a copy of
+ * each. `sort` is stored too, but another order of the same providers is the same target.
+ */
+export function buildSearchTarget(search, sort, filters) {
+	const { kind, term, termCode, lat, lng, radiusMiles } = search;
+	const locationLabel =
+		search.locationLabel === CURRENT_LOCATION_LABEL ? SAVED_LOCATION_LABEL : search.locationLabel;
 	// Rounded to about a kilometer, because two readings of the phone's position always differ.
 	const area = [locationLabel, lat.toFixed(2), lng.toFixed(2), radiusMiles];
+	const filterValues = Object.keys(NO_FILTERS).map((name) => filters[name]);
 	return {
-		id: ['search', kind, termCode ?? term.toLowerCase(), ...area].join(':'),
+		id: ['search', kind, termCode ?? term.toLowerCase(), ...area, ...filterValues].join(':'),
 		target: 'search',
-		search,
+		search: { ...search, locationLabel },
+		sort,
+		filters,
 	};
+}
+
+/** Returns the code that a typed term had when it was bookmarked, or else its own `termCode`. */
+export function findBookmarkedTermCode(bookmarks, { kind, term, termCode }) {
+	const hasSameTerm = ({ search }) =>
+		search?.kind === kind && search.term.toLowerCase() === term.toLowerCase();
+	return bookmarks.find(hasSameTerm)?.search.termCode ?? termCode;
 }

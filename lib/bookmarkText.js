@@ -1,6 +1,7 @@
 import { ESTIMATE_UNAVAILABLE } from '@/lib/estimateText';
-import { formatMoney, formatShortDate, joinDetails } from '@/lib/format';
+import { formatCount, formatMoney, formatShortDate, joinDetails } from '@/lib/format';
 import { getProviderIcon } from '@/lib/providerText';
+import { countActiveFilters } from '@/lib/searches';
 
 function describeStatus({ provider, cost, savedAt }) {
 	if (!provider.inNetwork) {
@@ -22,10 +23,16 @@ function describeProviderBookmark({ snapshot }) {
 	};
 }
 
-function describeSearchBookmark({ search, snapshot }) {
+function describeSearchBookmark({ search, filters, snapshot }) {
 	const lowestCost = snapshot?.summary.costSummary?.lowestCost;
 	const detail = lowestCost ? `from ${formatMoney(lowestCost)}` : `${search.radiusMiles} miles`;
-	return { icon: 'search', subtitle: joinDetails(search.locationLabel, detail), amount: null };
+	const filterCount = countActiveFilters(filters);
+	const filterText = filterCount > 0 && formatCount(filterCount, 'filter');
+	return {
+		icon: 'search',
+		subtitle: joinDetails(search.locationLabel, filterText, detail),
+		amount: null,
+	};
 }
 
 /** Returns the icon, subtitle and optional amount of a bookmark's row. */

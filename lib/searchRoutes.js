@@ -20,3 +20,9 @@ export function getResultsHref({
 		params: { kind, term, locationLabel, lat, lng, radiusMiles, ...optionalParams },
 	};
 }
+
+/** Returns the href of Results for a search bookmark, which supplies the sort and the filters. */
+export function getBookmarkedResultsHref({ id, search }) {
+	const { pathname, params } = getResultsHref(search);
+	return { pathname, params: { ...params, bookmarkId: id } };
+}

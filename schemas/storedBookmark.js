@@ -1,5 +1,7 @@
 import { z } from 'zod/v3';
 
+import { SORT_LABELS } from '@/constants/search';
+import { searchSchema } from '@/schemas/search';
 import { costFields, snapshotFields, timestamp } from '@/schemas/storedSnapshot';
 
 const providerFields = {
@@ -44,7 +46,9 @@ export const storedBookmarkSchema = z.discriminatedUnion('target', [
 	z.object({
 		...bookmarkFields,
 		target: z.literal('search'),
-		search: z.object({ kind: z.string(), term: z.string() }).passthrough(),
+		search: searchSchema,
+		sort: z.enum(Object.keys(SORT_LABELS)),
+		filters: z.record(z.union([z.string(), z.number(), z.boolean()]).nullable()),
 		snapshot: z
 			.object({
 				...snapshotFields,

@@ -7,15 +7,15 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { describeBookmark } from '@/lib/bookmarkText';
 import { getProviderHref } from '@/lib/providerRoutes';
-import { getResultsHref } from '@/lib/searchRoutes';
+import { getBookmarkedResultsHref } from '@/lib/searchRoutes';
 import { isLinkedPlan } from '@/lib/snapshots';
 import { removeBookmark } from '@/stores/bookmarks';
 import { useLink } from '@/stores/link';
 
-function getBookmarkHref({ target, providerId, serviceCode, search }) {
-	return target === 'provider'
-		? getProviderHref(providerId, { service: serviceCode })
-		: getResultsHref(search);
+function getBookmarkHref(bookmark) {
+	return bookmark.target === 'provider'
+		? getProviderHref(bookmark.providerId, { service: bookmark.serviceCode })
+		: getBookmarkedResultsHref(bookmark);
 }
 
 export const BookmarkRow = memo(function BookmarkRow({ bookmark }) {

@@ -13,9 +13,13 @@ import { useCompareSelection } from '@/hooks/useCompareSelection';
 import { useSearchResults } from '@/hooks/useSearchResults';
 import { buildSearch, countActiveFilters, getSearchArea, listSortOrders } from '@/lib/searches';
 
-export function Results({ search }) {
-	const [sort, setSort] = useState(listSortOrders(search.kind)[0]);
-	const [filters, setFilters] = useState(NO_FILTERS);
+export function Results({
+	search,
+	initialSort = listSortOrders(search.kind)[0],
+	initialFilters = NO_FILTERS,
+}) {
+	const [sort, setSort] = useState(initialSort);
+	const [filters, setFilters] = useState(initialFilters);
 	const [isMapShown, setIsMapShown] = useState(false);
 	const [isLocationOpen, setIsLocationOpen] = useState(false);
 	const selection = useCompareSelection();

@@ -2,27 +2,29 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHook } from '@testing-library/react-native';
 
 import { showToast } from '@/components/ui/toast';
+import { NO_FILTERS } from '@/constants/filters';
 import { useSearchBookmark } from '@/hooks/useBookmark';
 import { MAX_BOOKMARK_COUNT } from '@/stores/bookmarks';
 import { buildEstimate } from '@/tests/fixtures/estimates';
-import { buildProviderRow, buildSearch, buildSearchSummary } from '@/tests/fixtures/search';
+import { buildProviderPage, buildSearch } from '@/tests/fixtures/search';
 import { bookmarkProviders, loadLinkedMember } from '@/tests/memberData';
 
 jest.mock('@/components/ui/toast', () => ({ showToast: jest.fn() }));
 
+const TYPED_SEARCH = buildSearch({ term: 'mri of the knee', termCode: null });
+
 function buildPage(yourCost) {
-	const items = [buildProviderRow({ estimate: buildEstimate({ yourCost }) })];
-	return { items, summary: buildSearchSummary() };
+	return buildProviderPage({ rows: [{ estimate: buildEstimate({ yourCost }) }] });
 }
 
-function renderSearchBookmark() {
-	return renderHook((page) => useSearchBookmark(buildSearch(), page), {
+function renderSearchBookmark({ search = buildSearch(), sort = 'cost' } = {}) {
+	return renderHook((page) => useSearchBookmark({ search, sort, filters: NO_FILTERS }, page), {
 		initialProps: buildPage('680.00'),
 	});
 }
 
-async function bookmarkSearch() {
-	const hook = renderSearchBookmark();
+async function bookmarkSearch(options) {
+	const hook = renderSearchBookmark(options);
 	await act(() => hook.result.current.toggle());
 	return hook;
 }
@@ -62,11 +64,27 @@ test('the snapshot stays while there is no fresh page', async () => {
 	expect(result.current.snapshot.items[0].estimate.yourCost).toBe('680.00');
 });
 
-test('a search bookmarked without a fresh page saves its last one', async () => {
-	const { result, rerender } = renderSearchBookmark();
+test('a typed term and its suggestion are one bookmark', async () => {
+	await bookmarkSearch({ search: TYPED_SEARCH });
+
+	const { result } = renderSearchBookmark();
+
+	expect(result.current.isBookmarked).toBe(true);
+});
+
+test('a typed term finds its bookmark without a page', async () => {
+	const { result, rerender } = await bookmarkSearch({ search: TYPED_SEARCH });
+
 	rerender(undefined);
 
-	await act(() => result.current.toggle());
+	expect(result.current.isBookmarked).toBe(true);
+});
+
+test('a page in another sort order does not replace the snapshot', async () => {
+	await bookmarkSearch();
+	const { result, rerender } = renderSearchBookmark({ sort: 'rating' });
+
+	rerender(buildPage('280.00'));
 
 	expect(result.current.snapshot.items[0].estimate.yourCost).toBe('680.00');
 });

@@ -2,9 +2,9 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { router } from 'expo-router';
 
 import BookmarksScreen from '@/app/(tabs)/bookmarks';
+import { NO_FILTERS } from '@/constants/filters';
 import { buildSearchTarget } from '@/lib/bookmarkTargets';
 import * as bookmarkText from '@/lib/bookmarkText';
-import { getResultsHref } from '@/lib/searchRoutes';
 import { addBookmark, MAX_BOOKMARK_COUNT } from '@/stores/bookmarks';
 import { buildSearch } from '@/tests/fixtures/search';
 import {
@@ -44,12 +44,16 @@ test('shows no estimate for a provider who has left the network', async () => {
 });
 
 test('reopens a search from its own parameters', async () => {
-	await addBookmark(buildSearchTarget(buildSearch()), 'Knee MRI');
+	const target = buildSearchTarget(buildSearch(), 'cost', NO_FILTERS);
+	await addBookmark(target, 'Knee MRI');
 	renderWithProviders(<BookmarksScreen />);
 
 	await userEvent.press(screen.getByText('Knee MRI'));
 
-	expect(router.push).toHaveBeenCalledWith(getResultsHref(buildSearch()));
+	expect(router.push).toHaveBeenCalledWith({
+		pathname: '/results',
+		params: { ...buildSearch(), bookmarkId: target.id },
+	});
 });
 
 test('deletes a bookmark through the screen reader’s action', async () => {
