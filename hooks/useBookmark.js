@@ -1,27 +1,12 @@
 import { impactAsync } from 'expo-haptics';
 import { useEffect, useMemo } from 'react';
 
+import { addToBookmarks } from '@/components/bookmarks/bookmarkActions';
 import { reportFailedSave } from '@/components/status/reportFailedSave';
-import { showToast } from '@/components/ui/toast';
-import { buildSearchTarget, findBookmarkedTermCode } from '@/lib/bookmarkTargets';
+import { buildBookmark, buildSearchTarget, findBookmarkedTermCode } from '@/lib/bookmarkTargets';
 import { buildSearchSnapshot } from '@/lib/snapshots';
-import {
-	addBookmark,
-	MAX_BOOKMARK_COUNT,
-	refreshSnapshot,
-	removeBookmark,
-	useBookmarksStore,
-} from '@/stores/bookmarks';
+import { refreshSnapshot, removeBookmark, useBookmarksStore } from '@/stores/bookmarks';
 import { useLink } from '@/stores/link';
-
-const LIMIT_MESSAGE = `You can save up to ${MAX_BOOKMARK_COUNT} bookmarks. Delete one to save this.`;
-
-async function addOrRefuse(target, title, content) {
-	const isAdded = await addBookmark(target, title, content);
-	if (!isAdded) {
-		showToast(LIMIT_MESSAGE, 'error');
-	}
-}
 
 /**
  * Returns the state of the bookmark of `target`, and `toggle(title, content)`.
@@ -38,8 +23,9 @@ export function useBookmark(target, freshContent) {
 
 	function toggle(title, content) {
 		impactAsync();
-		const write = bookmark ? removeBookmark(target.id) : addOrRefuse(target, title, content);
-		return write.catch(reportFailedSave);
+		return bookmark
+			? removeBookmark(target.id).catch(reportFailedSave)
+			: addToBookmarks(buildBookmark(target, title, content));
 	}
 
 	return { isBookmarked: bookmark !== undefined, snapshot: bookmark?.snapshot ?? null, toggle };

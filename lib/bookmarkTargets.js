@@ -1,5 +1,6 @@
 import { NO_FILTERS } from '@/constants/filters';
 import { CURRENT_LOCATION_LABEL } from '@/lib/currentPlace';
+import { stampSnapshot } from '@/lib/snapshots';
 
 // A bookmark keeps its position, so its label must stay true after the phone has moved.
 const SAVED_LOCATION_LABEL = 'Saved location';
@@ -39,4 +40,10 @@ export function findBookmarkedTermCode(bookmarks, { kind, term, termCode }) {
 	const hasSameTerm = ({ search }) =>
 		search?.kind === kind && search.term.toLowerCase() === term.toLowerCase();
 	return bookmarks.find(hasSameTerm)?.search.termCode ?? termCode;
+}
+
+/** Returns a new bookmark of `target`, with a snapshot of `content` if there is any. */
+export function buildBookmark(target, title, content) {
+	const snapshot = content ? stampSnapshot(content) : null;
+	return { ...target, title, createdAt: new Date().toISOString(), snapshot };
 }

@@ -19,17 +19,15 @@ export function useBookmarkCount() {
 }
 
 /**
- * Bookmarks `target`, with a snapshot of `content` if there is any.
+ * Stores `bookmark`.
  * @returns {Promise<boolean>} False if MAX_BOOKMARK_COUNT refused it.
  */
-export async function addBookmark(target, title, content) {
+export async function addBookmark(bookmark) {
 	const state = useBookmarksStore.getState();
 	if (selectCount(state) >= MAX_BOOKMARK_COUNT) {
 		return false;
 	}
-	const snapshot = content ? stampSnapshot(content) : null;
-	const createdAt = new Date().toISOString();
-	await state.saveEntry(target.id, { ...target, title, createdAt, snapshot });
+	await state.saveEntry(bookmark.id, bookmark);
 	return true;
 }
 

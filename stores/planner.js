@@ -33,7 +33,7 @@ export function usePlannerItems() {
 }
 
 /**
- * Appends `item`.
+ * Adds `item` at its own `position` if it has one, and otherwise last.
  * @returns {Promise<boolean>} False if MAX_PLANNER_ITEM_COUNT refused it.
  */
 export async function addPlannerItem(item) {
@@ -42,7 +42,7 @@ export async function addPlannerItem(item) {
 		return false;
 	}
 	const lastPosition = items.at(-1)?.position ?? -1;
-	await saveItem({ ...item, position: lastPosition + 1 });
+	await saveItem({ ...item, position: item.position ?? lastPosition + 1 });
 	return true;
 }
 

@@ -1,5 +1,5 @@
 // Puts a linked member, and what they saved, on the phone of a unit test.
-import { buildProviderTarget } from '@/lib/bookmarkTargets';
+import { buildBookmark, buildProviderTarget } from '@/lib/bookmarkTargets';
 import { buildPlannerItem } from '@/lib/plannerItems';
 import { buildCostFromQuote } from '@/lib/providerCost';
 import { addBookmark } from '@/stores/bookmarks';
@@ -23,7 +23,8 @@ export function bookmarkProvider(overrides) {
 	const provider = buildProvider(overrides);
 	const cost = buildCostFromQuote(buildQuoteResponse());
 	const listing = { plan: PLAN, provider, cost, priceLevel: 'typical' };
-	return addBookmark(buildProviderTarget(provider.id, cost.service.code), provider.name, listing);
+	const target = buildProviderTarget(provider.id, cost.service.code);
+	return addBookmark(buildBookmark(target, provider.name, listing));
 }
 
 export async function bookmarkProviders(count) {

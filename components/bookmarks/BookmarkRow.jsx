@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 
+import { removeFromBookmarks } from '@/components/bookmarks/bookmarkActions';
 import { DeletableRow } from '@/components/bookmarks/DeletableRow';
-import { reportFailedSave } from '@/components/status/reportFailedSave';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { describeBookmark } from '@/lib/bookmarkText';
 import { getProviderHref } from '@/lib/providerRoutes';
 import { getBookmarkedResultsHref } from '@/lib/searchRoutes';
 import { isLinkedPlan } from '@/lib/snapshots';
-import { removeBookmark } from '@/stores/bookmarks';
 import { useLink } from '@/stores/link';
 
 function getBookmarkHref(bookmark) {
@@ -31,7 +30,7 @@ export const BookmarkRow = memo(function BookmarkRow({ bookmark }) {
 			leading={<IconTile icon={icon} className="narrow:hidden" />}
 			hasChevron={!amount}
 			onPress={() => router.push(getBookmarkHref(bookmark))}
-			onDelete={() => removeBookmark(bookmark.id).catch(reportFailedSave)}
+			onDelete={() => removeFromBookmarks(bookmark)}
 		>
 			{isFromOtherPlan && <Text className="text-sm text-warning">From another plan</Text>}
 		</DeletableRow>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { addToPlanner } from '@/components/planner/addToPlanner';
+import { addToPlanner } from '@/components/planner/plannerActions';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/list-group';

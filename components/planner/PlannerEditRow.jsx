@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 
+import { removeFromPlanner } from '@/components/planner/plannerActions';
 import { QuantityStepper } from '@/components/planner/QuantityStepper';
 import { reportFailedSave } from '@/components/status/reportFailedSave';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
-import { movePlannerItem, removePlannerItem } from '@/stores/planner';
+import { movePlannerItem } from '@/stores/planner';
 
 export function PlannerEditRow({ item, index, isLast }) {
 	const { serviceLabel, providerName } = item;
@@ -39,7 +40,7 @@ export function PlannerEditRow({ item, index, isLast }) {
 					size={20}
 					color="destructive"
 					label={`Remove ${serviceLabel}`}
-					onPress={() => removePlannerItem(item).catch(reportFailedSave)}
+					onPress={() => removeFromPlanner(item)}
 				/>
 			</View>
 		</View>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { addToPlanner } from '@/components/planner/addToPlanner';
+import { addToPlanner } from '@/components/planner/plannerActions';
 import { QuantityStepper } from '@/components/planner/QuantityStepper';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';

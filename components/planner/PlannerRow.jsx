@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { DeletableRow } from '@/components/bookmarks/DeletableRow';
-import { reportFailedSave } from '@/components/status/reportFailedSave';
+import { removeFromPlanner } from '@/components/planner/plannerActions';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { TONES } from '@/components/ui/tones';
@@ -9,7 +9,6 @@ import { PREVENTIVE_CAVEAT } from '@/lib/estimateText';
 import { formatMoney } from '@/lib/format';
 import { listItemNotes } from '@/lib/plannerItems';
 import { getBreakdownHref } from '@/lib/providerRoutes';
-import { removePlannerItem } from '@/stores/planner';
 
 /** A planner item, with its PlannerItemEstimate when there is one. */
 export function PlannerRow({ item, index, itemEstimate }) {
@@ -25,7 +24,7 @@ export function PlannerRow({ item, index, itemEstimate }) {
 			leading={<IconTile label={index + 1} className="narrow:h-7 narrow:w-7" />}
 			hasChevron={!amount}
 			onPress={() => router.push(getBreakdownHref(providerId, { service: serviceCode }))}
-			onDelete={() => removePlannerItem(item).catch(reportFailedSave)}
+			onDelete={() => removeFromPlanner(item)}
 		>
 			{item.isPreventive && <Text variant="note">{PREVENTIVE_CAVEAT}</Text>}
 			{notes.map(({ text, tone }) => (

@@ -4,9 +4,12 @@ import Toast from 'react-native-toast-message';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { TextLink } from '@/components/ui/text-link';
 import { OVERLAY_SHADOW } from '@/constants/shadows';
 
-function ToastMessage({ message, icon, iconColor }) {
+const UNDO_TIMEOUT_MS = 8000;
+
+function ToastMessage({ message, icon, iconColor, action }) {
 	// The library renders its default type off screen before the first toast.
 	if (!message) {
 		return null;
@@ -17,7 +20,8 @@ function ToastMessage({ message, icon, iconColor }) {
 			style={OVERLAY_SHADOW}
 		>
 			<Icon name={icon} size={22} color={iconColor} />
-			<Text className="shrink font-medium">{message}</Text>
+			<Text className="shrink grow font-medium">{message}</Text>
+			{action}
 		</View>
 	);
 }
@@ -25,6 +29,13 @@ function ToastMessage({ message, icon, iconColor }) {
 const TOAST_CONFIG = {
 	success: ({ text1 }) => (
 		<ToastMessage message={text1} icon="checkmark-circle" iconColor="success" />
+	),
+	undo: ({ text1, props }) => (
+		<ToastMessage
+			message={text1}
+			icon="trash-outline"
+			action={<TextLink label="Undo" onPress={props.onUndo} />}
+		/>
 	),
 	error: ({ text1 }) => (
 		<ToastMessage message={text1} icon="alert-circle" iconColor="destructive" />
@@ -46,4 +57,15 @@ export function ToastHost() {
 export function showToast(message, type = 'success') {
 	Toast.show({ type, text1: message });
 	AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Reports a deletion with `message`, and offers a button that calls `undo`. */
+export function showUndoToast(message, undo) {
+	function onUndo() {
+		Toast.hide();
+		undo();
+	}
+
+	Toast.show({ type: 'undo', text1: message, visibilityTime: UNDO_TIMEOUT_MS, props: { onUndo } });
+	AccessibilityInfo.announceForAccessibility(`${message} Undo is at the top of the screen.`);
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import BookmarksScreen from '@/app/(tabs)/bookmarks';
 import { NO_FILTERS } from '@/constants/filters';
-import { buildSearchTarget } from '@/lib/bookmarkTargets';
+import { buildBookmark, buildSearchTarget } from '@/lib/bookmarkTargets';
 import * as bookmarkText from '@/lib/bookmarkText';
 import { addBookmark, MAX_BOOKMARK_COUNT } from '@/stores/bookmarks';
 import { buildSearch } from '@/tests/fixtures/search';
@@ -13,6 +13,7 @@ import {
 	loadLinkedMember,
 	storeLink,
 } from '@/tests/memberData';
+import { pressControl } from '@/tests/pressControl';
 import { renderWithProviders } from '@/tests/renderWithProviders';
 
 jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
@@ -45,7 +46,7 @@ test('shows no estimate for a provider who has left the network', async () => {
 
 test('reopens a search from its own parameters', async () => {
 	const target = buildSearchTarget(buildSearch(), 'cost', NO_FILTERS);
-	await addBookmark(target, 'Knee MRI');
+	await addBookmark(buildBookmark(target, 'Knee MRI'));
 	renderWithProviders(<BookmarksScreen />);
 
 	await userEvent.press(screen.getByText('Knee MRI'));
@@ -63,6 +64,16 @@ test('deletes a bookmark through the screen reader’s action', async () => {
 	fireEvent(getProviderRow(), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
 
 	expect(await screen.findByText('Nothing saved yet.')).toBeOnTheScreen();
+});
+
+test('Undo restores a swiped bookmark with its estimate', async () => {
+	await bookmarkProvider();
+	renderWithProviders(<BookmarksScreen />);
+	fireEvent(getProviderRow(), 'swipeableOpen');
+
+	await pressControl('Undo');
+
+	expect(getProviderRow()).toHaveTextContent(/\$680\.00/);
 });
 
 test.each([{ planId: 'gold' }, { planYear: 2028 }])(

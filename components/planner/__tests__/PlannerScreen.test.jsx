@@ -84,6 +84,17 @@ test('removes an item', async () => {
 	expect(screen.getByText('Nothing planned yet.')).toBeOnTheScreen();
 });
 
+test('Undo restores a removed item at its position', async () => {
+	await planService({ code: '97110', label: 'Physical therapy' });
+	await renderPlannedMri();
+	await pressControl('Edit');
+	await pressControl('Remove Physical therapy');
+
+	await pressControl('Undo');
+
+	expect(screen.getByRole('button', { name: 'Move Physical therapy earlier' })).toBeDisabled();
+});
+
 test('hides the old total while a new quantity is estimated', async () => {
 	await renderPlannedMri();
 	fetchEstimates.mockReturnValue(new Promise(() => {}));
