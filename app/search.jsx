@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { LocationPicker } from '@/components/location/LocationPicker';
 import { CatalogBrowser } from '@/components/search/CatalogBrowser';
 import { KindControl } from '@/components/search/KindControl';
+import { openSuggestedProvider } from '@/components/search/openSuggestedProvider';
 import { SearchBar } from '@/components/search/SearchBar';
 import { Suggestions } from '@/components/search/Suggestions';
 import { LinkExpiredBanner } from '@/components/status/LinkExpiredBanner';
@@ -13,7 +14,6 @@ import { SEARCH_KINDS } from '@/constants/search';
 import { useCanSearch } from '@/hooks/useCanSearch';
 import { useDebouncedTerm } from '@/hooks/useDebouncedTerm';
 import { useStartSearch } from '@/hooks/useStartSearch';
-import { getProviderHref } from '@/lib/providerRoutes';
 import { getItemSubject } from '@/lib/searches';
 import { searchEntryParamsSchema, termSchema } from '@/schemas/search';
 
@@ -36,7 +36,7 @@ export default function SearchScreen() {
 
 	function selectItem(item) {
 		if (item.kind === 'doctor') {
-			router.push(getProviderHref(item.code));
+			openSuggestedProvider(item);
 		} else {
 			startSearch(getItemSubject(item));
 		}

@@ -41,10 +41,15 @@ export const searchSchema = z.object({
 	radiusMiles,
 });
 
-export const recentSearchSchema = searchSchema.extend({
-	id: z.string(),
-	createdAt: z.string().datetime(),
-});
+const recentFields = { id: z.string(), createdAt: z.string().datetime() };
+
+export const recentSearchSchema = z.union([
+	searchSchema.extend(recentFields),
+	z.object({
+		...recentFields,
+		providerItem: z.object({ code: z.string(), label: z.string(), description: z.string() }),
+	}),
+]);
 
 export const searchAreaSchema = z.object({
 	place: z

@@ -24,12 +24,21 @@ export function useRecentSearches() {
 	return sortNewestFirst(useRecentSearchesStore((state) => state.entries));
 }
 
-/** Saves a Search as the newest. It replaces one with the same kind, term and location label. */
-export async function saveRecentSearch(search) {
-	const id = JSON.stringify([search.kind, search.term.toLowerCase(), search.locationLabel]);
+async function saveAsNewest(id, entry) {
 	const createdAt = new Date().toISOString();
-	await useRecentSearchesStore.getState().saveEntry(id, { ...search, id, createdAt });
+	await useRecentSearchesStore.getState().saveEntry(id, { ...entry, id, createdAt });
 	await truncateRecentSearches(MAX_RECENT_SEARCH_COUNT);
+}
+
+/** Saves a Search as the newest. It replaces one with the same kind, term and location label. */
+export function saveRecentSearch(search) {
+	const id = JSON.stringify([search.kind, search.term.toLowerCase(), search.locationLabel]);
+	return saveAsNewest(id, search);
+}
+
+/** Saves a provider's CatalogItem as the newest search. It reopens the provider, so it has no area. */
+export function saveRecentProvider({ code, label, description }) {
+	return saveAsNewest(code, { providerItem: { code, label, description } });
 }
 
 /** Removes every recent search of the signed-in user. */

@@ -1,3 +1,4 @@
+import { openSuggestedProvider } from '@/components/search/openSuggestedProvider';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Icon } from '@/components/ui/icon';
@@ -30,16 +31,33 @@ export function RecentSearches({ canSearch, onSelect, onStartSearch }) {
 			<SectionHeading title="Recent searches" />
 			<ListGroup aria-label="Recent searches">
 				{searches.map((search) => (
-					<ListRow
-						key={search.id}
-						title={search.term}
-						subtitle={joinDetails(SEARCH_KINDS[search.kind].label, search.locationLabel)}
-						leading={<Icon name="time-outline" />}
-						hasChevron
-						onPress={() => onSelect(search)}
-					/>
+					<RecentRow key={search.id} search={search} onSelect={onSelect} />
 				))}
 			</ListGroup>
 		</>
+	);
+}
+
+function RecentRow({ search, onSelect }) {
+	const { providerItem } = search;
+	const rowProps = { leading: <Icon name="time-outline" />, hasChevron: true };
+
+	if (providerItem) {
+		return (
+			<ListRow
+				{...rowProps}
+				title={providerItem.label}
+				subtitle={providerItem.description}
+				onPress={() => openSuggestedProvider(providerItem)}
+			/>
+		);
+	}
+	return (
+		<ListRow
+			{...rowProps}
+			title={search.term}
+			subtitle={joinDetails(SEARCH_KINDS[search.kind].label, search.locationLabel)}
+			onPress={() => onSelect(search)}
+		/>
 	);
 }

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import HomeScreen from '@/app/(tabs)/index';
-import { saveRecentSearch } from '@/stores/recentSearches';
+import { getProviderHref } from '@/lib/providerRoutes';
+import { saveRecentProvider, saveRecentSearch } from '@/stores/recentSearches';
 import { saveSearchArea } from '@/stores/searchArea';
 import { buildSearch } from '@/tests/fixtures/search';
 import { loadLinkedMember, storeLink } from '@/tests/memberData';
@@ -59,6 +60,16 @@ test('a recent search at "Current location" runs where the phone is now', async 
 	await pressControl('Knee MRI');
 
 	expect(getPushedParams()).toMatchObject({ lat: DALLAS.lat, lng: DALLAS.lng });
+});
+
+test('a recently chosen provider reopens after a restart', async () => {
+	await saveRecentProvider({ code: 'nunez', label: 'Dr. Ana Núñez', description: 'Cardiology' });
+	await loadLinkedMember();
+	renderWithProviders(<HomeScreen />);
+
+	await pressControl('Dr. Ana Núñez');
+
+	expect(router.push).toHaveBeenCalledWith(getProviderHref('nunez'));
 });
 
 describe.each([

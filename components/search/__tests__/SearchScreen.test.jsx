@@ -6,6 +6,7 @@ import { fetchCatalog } from '@/api/catalog';
 import { fetchPlaces } from '@/api/geocode';
 import SearchScreen from '@/app/search';
 import { splitByMatch } from '@/lib/highlight';
+import { useRecentSearchesStore } from '@/stores/recentSearches';
 import { createFakeAdapters } from '@/tests/createFakeAdapters';
 import { loadLinkedMember } from '@/tests/memberData';
 import { pressControl } from '@/tests/pressControl';
@@ -156,4 +157,17 @@ test('a category lists its services', async () => {
 
 	expect(await screen.findByRole('button', { name: 'MRI' })).toBeOnTheScreen();
 	expect(fetchCatalog.mock.lastCall[0]).toEqual({ kind: 'service', category: 'imaging' });
+});
+
+test('choosing a provider’s name saves a recent search', async () => {
+	const providerItem = { code: 'nunez', label: 'Dr. Ana Núñez', description: 'Cardiology' };
+	fetchCatalog.mockResolvedValue({ items: [{ kind: 'doctor', ...providerItem }] });
+	await renderSearch();
+	await typeText('nunez');
+
+	await pressControl(/Dr. Ana Núñez/);
+
+	expect(Object.values(useRecentSearchesStore.getState().entries)).toMatchObject([
+		{ providerItem },
+	]);
 });
