@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
+import { describeFailure } from '@/lib/failureText';
 
 /** The state of `lookup`, which `usePlaces` returns. Other props go to PlaceList. */
 export function PlaceLookup({ lookup, ...listProps }) {
@@ -18,7 +19,9 @@ export function PlaceLookup({ lookup, ...listProps }) {
 			<Banner
 				icon="alert-circle"
 				title="We couldn’t look that up."
-				message={error.kind === 'server' ? 'Try a ZIP code instead.' : 'Check your connection.'}
+				message={
+					error.code === 'geocoder_unavailable' ? 'Try a ZIP code instead.' : describeFailure(error)
+				}
 				action={<Button label="Retry" size="small" onPress={() => refetch()} />}
 			/>
 		);

@@ -5,9 +5,16 @@ import { showToast } from '@/components/ui/toast';
 import { FacebookMark, GoogleMark } from '@/components/welcome/ProviderMarks';
 import { SIGN_IN_PROVIDER_NAMES } from '@/constants/signInProviders';
 import { useAdapters } from '@/context/AdaptersContext';
+import { describeFailure } from '@/lib/failureText';
 import { signIn } from '@/stores/session';
 
 const MARKS = { google: <GoogleMark />, facebook: <FacebookMark /> };
+
+function describeSignInFailure(error) {
+	return error.code === 'too_many_requests'
+		? `Couldn’t sign in. ${describeFailure(error)}`
+		: "Couldn't sign in — check connection.";
+}
 
 export function SignInButtons() {
 	const { requestProviderToken } = useAdapters();
@@ -22,7 +29,7 @@ export function SignInButtons() {
 				await signIn(provider, providerToken);
 			}
 		},
-		onError: () => showToast("Couldn't sign in — check connection.", 'error'),
+		onError: (error) => showToast(describeSignInFailure(error), 'error'),
 	});
 
 	return Object.entries(SIGN_IN_PROVIDER_NAMES).map(([provider, name]) => (

@@ -6,6 +6,7 @@ import { LocationSheet } from '@/components/location/LocationSheet';
 import { createFakeAdapters } from '@/tests/createFakeAdapters';
 import { pressControl } from '@/tests/pressControl';
 import { renderWithProviders } from '@/tests/renderWithProviders';
+import { buildApiError } from '@/tests/stubApi';
 
 jest.mock('@/api/geocode');
 
@@ -45,6 +46,18 @@ describe('a typed place', () => {
 
 		expect(await screen.findByText('Location not found')).toBeOnTheScreen();
 		expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+	});
+
+	test.each([
+		[503, 'geocoder_unavailable', /Try a ZIP code instead/],
+		[429, 'too_many_requests', /Wait a minute/],
+	])('that fails with %d %s advises %s', async (status, code, advice) => {
+		fetchPlaces.mockRejectedValue(buildApiError(status, code));
+		renderSheet();
+
+		await typePlace('12 Oak St');
+
+		expect(await screen.findByText(advice)).toBeOnTheScreen();
 	});
 
 	test('is not reported as unknown when the lookup fails', async () => {

@@ -8,6 +8,7 @@ import { invalidatePlanQueries, queryClient } from '@/api/queryClient';
 import { loadLinkedMember } from '@/tests/memberData';
 import { pressControl } from '@/tests/pressControl';
 import { renderResults, renderResultsPage } from '@/tests/renderResults';
+import { buildApiError } from '@/tests/stubApi';
 
 jest.mock('@/api/providers');
 jest.mock('expo-router', () => jest.requireActual('@/tests/routerMock'));
@@ -68,6 +69,18 @@ describe('a failed search', () => {
 
 		expect(screen.getByText(title)).toBeOnTheScreen();
 		expect(screen.queryByText(/No in-network providers/)).not.toBeOnTheScreen();
+	});
+
+	test.each([
+		[429, 'too_many_requests', 'Too many attempts'],
+		[503, 'network_unavailable', 'Your plan’s providers aren’t ready'],
+		[503, 'insurer_unavailable', 'Your insurer isn’t responding'],
+	])('with %d %s says "%s"', async (status, code, title) => {
+		fetchProviders.mockRejectedValue(buildApiError(status, code));
+
+		await renderResults();
+
+		expect(screen.getByText(title)).toBeOnTheScreen();
 	});
 
 	test('runs again on Retry', async () => {

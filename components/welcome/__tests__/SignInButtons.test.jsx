@@ -34,3 +34,11 @@ test.each([
 
 	expect(await screen.findByText(FAILURE_MESSAGE)).toBeOnTheScreen();
 });
+
+test('a rate limit says to wait', async () => {
+	stubApi({ 'POST /auth/google': buildApiError(429, 'too_many_requests') });
+
+	await signInWithToken('id-token');
+
+	expect(await screen.findByText(/Wait a minute/)).toBeOnTheScreen();
+});
