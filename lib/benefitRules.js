@@ -1,3 +1,4 @@
+import { describeSource } from '@/lib/accumulators';
 import { formatCount, formatPercent, formatShortMoney, joinDetails } from '@/lib/format';
 
 const COPAY_SUFFIXES = { visit: '', day: ' a day', stay: ' a stay' };
@@ -14,6 +15,11 @@ export function isFree(rule) {
 		!hasCopay(rule) &&
 		!hasCoinsurance(rule)
 	);
+}
+
+/** Returns whether `rule` covers care but keeps charging past the out-of-pocket maximum. */
+export function isExcludedFromOopMax(rule) {
+	return rule !== null && rule.isCovered && !rule.oopMaxApplies;
 }
 
 /** Formats what a benefit rule charges: "$25", "$50 + 20%", "Not covered" or "Not known". */
@@ -44,7 +50,7 @@ function describeOtherRule(label, rule, copayUnit) {
 }
 
 /** Returns the conditions of a category's benefit, one line of text each. */
-export function describeConditions({
+export function listRuleConditions({
 	rule,
 	source,
 	visitLimit,
@@ -56,8 +62,8 @@ export function describeConditions({
 		joinDetails(
 			describeDeductible(rule),
 			visitLimit && `${formatCount(visitLimit, 'visit')} a year`,
-			source === 'member' && 'You entered this',
-		),
+			source === 'member' && describeSource(source)),
+isExcludedFromOopMax(rule) && 'Doesn’t count toward your out-of-pocket max,
 		firstVisits &&
 			describeOtherRule(
 				`First ${formatCount(firstVisits.visitCount, 'visit')}`,

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Separator } from '@/components/ui/separator';
 import { StaleBadge } from '@/components/ui/stale-badge';
 import { Text } from '@/components/ui/text';
+import { isExcludedFromOopMax } from '@/lib/benefitRules';
 import { formatAsOf, formatDate, formatShortDate } from '@/lib/format';
 
 function explainDeductible({ coverageType, isFamilyDeductibleAggregate }) {
@@ -15,6 +16,12 @@ function explainDeductible({ coverageType, isFamilyDeductibleAggregate }) {
 	return isFamilyDeductibleAggregate
 		? 'Your family pays one shared deductible before your plan shares costs.'
 		: 'Your plan shares costs once you or your family meet the deductible.';
+}
+
+function explainOopMax({ rules }) {
+	return rules.some(({ rule }) => isExcludedFromOopMax(rule))
+		? 'After the max, it pays for covered care, except where noted below.'
+		: 'After the max, it pays for all covered care.';
 }
 
 function describeDates({ fetchedAt, latestClaimDate, resetsOn }) {
@@ -39,7 +46,7 @@ export function BalancesCard({ benefits, scope, isStale, onEdit }) {
 				<View className="gap-2.5">
 					<Separator />
 					<Text variant="note">
-						{explainDeductible(benefits)} After the max, it pays for all covered care.
+						{explainDeductible(benefits)} {explainOopMax(benefits)}
 					</Text>
 				</View>
 			</Card>

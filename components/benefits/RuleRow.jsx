@@ -1,7 +1,7 @@
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { BENEFIT_CATEGORIES } from '@/constants/benefitCategories';
-import { describeConditions, formatRuleCost, isFree } from '@/lib/benefitRules';
+import { listRuleConditions, formatRuleCost, isFree } from '@/lib/benefitRules';
 import { cn } from '@/lib/cn';
 
 /** What one benefit category costs. With `onPress` the row is a button. */
@@ -27,7 +27,7 @@ export function RuleRow({ benefit, onPress }) {
 			hasChevron={Boolean(onPress)}
 			onPress={onPress}
 		>
-			{describeConditions(benefit).map((line) => (
+			{listRuleConditions(benefit).map((line) => (
 				<Text key={line} variant="note">
 					{line}
 				</Text>

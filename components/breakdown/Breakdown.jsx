@@ -7,8 +7,10 @@ import { PriceParts } from '@/components/breakdown/PriceParts';
 import { SourcesSection } from '@/components/breakdown/SourcesSection';
 import { LeadingAmount } from '@/components/estimates/LeadingAmount';
 import { MissingFigureBanner } from '@/components/estimates/MissingFigureBanner';
+import { Banner } from '@/components/ui/banner';
 import { StaleBadge } from '@/components/ui/stale-badge';
 import { useIsLive } from '@/hooks/useIsLive';
+import { isExcludedFromOopMax } from '@/lib/benefitRules';
 import { getPlanIdentity } from '@/lib/snapshots';
 
 /** The content of Cost Breakdown. The data of `query` is a QuoteResponse that has a price. */
@@ -16,6 +18,7 @@ export function Breakdown({ query }) {
 	const isLive = useIsLive(query);
 	const response = query.data;
 	const { service, quote, estimate, benefits } = response;
+	const { rule } = benefits.rules.find(({ category }) => category === quote.benefitCategory);
 
 	return (
 		<>
@@ -33,6 +36,12 @@ export function Breakdown({ query }) {
 						benefitCategory={quote.benefitCategory}
 					/>
 				</>
+			)}
+			{isExcludedFromOopMax(rule) && (
+				<Banner
+					tone="info"
+					message="Your out-of-pocket max doesn’t limit this cost, and this cost doesn’t count toward it."
+				/>
 			)}
 			<CheaperOption />
 			<OtherCosts response={response} />

@@ -1,4 +1,4 @@
-import { describeConditions, formatRuleCost, isFree } from '@/lib/benefitRules';
+import { listRuleConditions, formatRuleCost, isFree } from '@/lib/benefitRules';
 import { buildCategoryBenefit, buildRule } from '@/tests/fixtures/member';
 
 test.each([
@@ -23,6 +23,7 @@ test('$0 after the deductible is not free', () => {
 test.each([
 	['After deductible · 20 visits a year', { visitLimit: 20 }],
 	['After deductible · You entered this', { source: 'member' }],
+	['Doesn’t count toward your out-of-pocket max', { rule: buildRule({ oopMaxApplies: false }) }],
 	['No deductible', { rule: buildRule({ deductibleApplies: false }) }],
 	['Second-tier providers: $50 + 20% after deductible', { secondTierRule: buildRule() }],
 	[
@@ -30,5 +31,5 @@ test.each([
 		{ firstVisits: { visitCount: 3, rule: buildRule({ deductibleApplies: false }) } },
 	],
 ])('states the condition "%s"', (expected, overrides) => {
-	expect(describeConditions(buildCategoryBenefit(overrides))).toContain(expected);
+	expect(listRuleConditions(buildCategoryBenefit(overrides))).toContain(expected);
 });

@@ -11,6 +11,7 @@ import {
 	buildQuoteResponse,
 	buildService,
 } from '@/tests/fixtures/estimates';
+import { buildCategoryBenefit, buildRule } from '@/tests/fixtures/member';
 import { buildProviderRow } from '@/tests/fixtures/search';
 import { loadLinkedMember } from '@/tests/memberData';
 import { stubProviderApi, waitForRequests } from '@/tests/providerApi';
@@ -48,6 +49,7 @@ test.each([
 	expect(screen.getByLabelText(label)).toBeOnTheScreen();
 });
 
+const UNCAPPED_RULES = [buildCategoryBenefit({ rule: buildRule({ oopMaxApplies: false }) })];
 const TYPICAL_PARTS = [{ kind: 'interpretation', amount: '160.00', isTypical: true }];
 
 test.each([
@@ -56,6 +58,7 @@ test.each([
 	['You may also get a facility fee', { quote: buildQuote({ mayAddFacilityFee: true }) }],
 	['Typical for your state', { quote: buildQuote({ parts: TYPICAL_PARTS }) }],
 	['Anesthesia and pathology', { service: buildService({ pricingType: 'procedure' }) }],
+	['out-of-pocket max doesn’t limit this cost', { benefits: { rules: UNCAPPED_RULES } }],
 	['may be out of date', { benefits: { isStale: true } }],
 ])('warns "%s" when it applies', async (warning, overrides) => {
 	await renderBreakdown(overrides);
