@@ -13,3 +13,9 @@ export function isPastMaxAge(benefits) {
 export function hasPlanYearEnded(benefits) {
 	return !isFuture(parseISO(benefits.resetsOn));
 }
+
+/** Returns whether the insurer has supplied no claim data. `fetchedAt` is then only the link's time. */
+export function areClaimsUnread({ isStale, latestClaimDate, member }) {
+	const sources = [member.deductible.metSource, member.oopMax.metSource];
+	return isStale && latestClaimDate === null && !sources.includes('claims');
+}

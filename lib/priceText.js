@@ -1,3 +1,4 @@
+import { areClaimsUnread } from '@/lib/benefitsAge';
 import { formatDate, formatMoney, formatMonth } from '@/lib/format';
 
 const PART_TITLES = {
@@ -56,5 +57,6 @@ export function listEstimateSources(quote, benefits) {
 			label: 'Latest claim',
 			value: benefits.latestClaimDate && formatDate(benefits.latestClaimDate),
 		},
+		{ label: 'Your claims', value: areClaimsUnread(benefits) && 'Couldn’t be read' },
 	].filter(({ value }) => value);
 }

@@ -6,28 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Separator } from '@/components/ui/separator';
 import { StaleBadge } from '@/components/ui/stale-badge';
 import { Text } from '@/components/ui/text';
-import { isExcludedFromOopMax } from '@/lib/benefitRules';
-import { formatAsOf, formatDate, formatShortDate } from '@/lib/format';
-
-function explainDeductible({ coverageType, isFamilyDeductibleAggregate }) {
-	if (coverageType !== 'family') {
-		return 'You pay the deductible before your plan shares costs.';
-	}
-	return isFamilyDeductibleAggregate
-		? 'Your family pays one shared deductible before your plan shares costs.'
-		: 'Your plan shares costs once you or your family meet the deductible.';
-}
-
-function explainOopMax({ rules }) {
-	return rules.some(({ rule }) => isExcludedFromOopMax(rule))
-		? 'After the max, it pays for covered care, except where noted below.'
-		: 'After the max, it pays for all covered care.';
-}
-
-function describeDates({ fetchedAt, latestClaimDate, resetsOn }) {
-	const claims = latestClaimDate ? `. Latest claim: ${formatShortDate(latestClaimDate)}` : '';
-	return `${formatAsOf(fetchedAt)}${claims}.\nThese totals reset on ${formatDate(resetsOn)}.`;
-}
+import { describeBalanceDates, explainBalances } from '@/lib/balanceText';
 
 /** The deductible and the maximum of one `scope`, 'member' or 'family'. */
 export function BalancesCard({ benefits, scope, isStale, onEdit }) {
@@ -45,12 +24,10 @@ export function BalancesCard({ benefits, scope, isStale, onEdit }) {
 				)}
 				<View className="gap-2.5">
 					<Separator />
-					<Text variant="note">
-						{explainDeductible(benefits)} {explainOopMax(benefits)}
-					</Text>
+					<Text variant="note">{explainBalances(benefits)}</Text>
 				</View>
 			</Card>
-			<Text variant="note">{describeDates(benefits)}</Text>
+			<Text variant="note">{describeBalanceDates(benefits)}</Text>
 		</>
 	);
 }

@@ -11,7 +11,7 @@ import {
 	buildQuoteResponse,
 	buildService,
 } from '@/tests/fixtures/estimates';
-import { buildCategoryBenefit, buildRule } from '@/tests/fixtures/member';
+import { buildCategoryBenefit, buildRule, buildUnreadBenefits } from '@/tests/fixtures/member';
 import { buildProviderRow } from '@/tests/fixtures/search';
 import { loadLinkedMember } from '@/tests/memberData';
 import { stubProviderApi, waitForRequests } from '@/tests/providerApi';
@@ -64,6 +64,18 @@ test.each([
 	await renderBreakdown(overrides);
 
 	expect(screen.getByText(warning, { exact: false })).toBeOnTheScreen();
+});
+
+test('says when the claims were never read', async () => {
+	await renderBreakdown({ benefits: buildUnreadBenefits() });
+
+	expect(screen.getByLabelText('Your claims: Couldn’t be read')).toBeOnTheScreen();
+});
+
+test('omits the month of the prices when it is unknown', async () => {
+	await renderBreakdown({ quote: buildQuote({ pricesAsOf: null }) });
+
+	expect(screen.queryByText('Prices from')).toBeNull();
 });
 
 test('says whom the estimate is for', async () => {
