@@ -4,9 +4,13 @@ import { useEffect } from 'react';
 import { fetchEstimates } from '@/api/estimates';
 import { buildPlanKey } from '@/api/queryClient';
 import { useIsLive } from '@/hooks/useIsLive';
+import { hasPlanYearEnded } from '@/lib/benefitsAge';
 import { matchesItems, selectRequestItems } from '@/lib/plannerItems';
 import { buildPlannerSnapshot } from '@/lib/snapshots';
 import { usePlannerSnapshotStore } from '@/stores/planner';
+
+const selectUnexpiredSnapshot = ({ entries }) =>
+	entries.current && !hasPlanYearEnded(entries.current) ? entries.current : null;
 
 /**
  * Returns the estimate of exactly `items` as `snapshot`, or null. The stored one is used only
@@ -19,7 +23,7 @@ export function usePlannerEstimate(items) {
 		queryFn: ({ signal }) => fetchEstimates(requestItems, signal).then(buildPlannerSnapshot),
 	});
 	const isLive = useIsLive(query);
-	const storedSnapshot = usePlannerSnapshotStore((state) => state.entries.current);
+	const storedSnapshot = usePlannerSnapshotStore(selectUnexpiredSnapshot);
 
 	useEffect(() => {
 		if (query.data) {

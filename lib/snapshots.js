@@ -3,11 +3,6 @@ export function getPlanIdentity({ planId, planYear }) {
 	return { planId, planYear };
 }
 
-/** Returns whether a snapshot's `plan` is the plan and plan year of `link`. */
-export function isLinkedPlan(plan, link) {
-	return plan.planId === link?.planId && plan.planYear === link?.planYear;
-}
-
 /** Returns `content` with the current time as its `savedAt`. */
 export function stampSnapshot(content) {
 	return { ...content, savedAt: new Date().toISOString() };

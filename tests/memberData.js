@@ -2,12 +2,13 @@
 import { buildBookmark, buildProviderTarget } from '@/lib/bookmarkTargets';
 import { buildPlannerItem } from '@/lib/plannerItems';
 import { buildCostFromQuote } from '@/lib/providerCost';
+import { useBenefitsStore } from '@/stores/benefits';
 import { addBookmark } from '@/stores/bookmarks';
 import { useLinkStore } from '@/stores/link';
 import { addPlannerItem } from '@/stores/planner';
 import { loadUserData } from '@/stores/userData';
 import { buildProvider, buildQuoteResponse, buildService } from '@/tests/fixtures/estimates';
-import { buildLink, PLAN, USER } from '@/tests/fixtures/member';
+import { buildBenefits, buildLink, PLAN, USER } from '@/tests/fixtures/member';
 
 export function storeLink(overrides) {
 	return useLinkStore.getState().saveEntry('current', buildLink(overrides));
@@ -36,4 +37,10 @@ export async function bookmarkProviders(count) {
 /** Adds a service built from `overrides` to the planner. */
 export function planService(overrides) {
 	return addPlannerItem(buildPlannerItem(buildProvider(), buildService(overrides)));
+}
+
+/** Stores the member's benefits, and then moves the clock past the end of their plan year. */
+export async function endPlanYear() {
+	await useBenefitsStore.getState().saveEntry('current', buildBenefits());
+	jest.setSystemTime(new Date('2028-01-05'));
 }

@@ -5,11 +5,12 @@ import { removeFromBookmarks } from '@/components/bookmarks/bookmarkActions';
 import { DeletableRow } from '@/components/bookmarks/DeletableRow';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
+import { usePlanStatus } from '@/hooks/usePlanStatus';
 import { describeBookmark } from '@/lib/bookmarkText';
 import { getProviderHref } from '@/lib/providerRoutes';
 import { getBookmarkedResultsHref } from '@/lib/searchRoutes';
-import { isLinkedPlan } from '@/lib/snapshots';
-import { useLink } from '@/stores/link';
+
+const PLAN_WARNINGS = { other: 'From another plan', ended: 'From a past plan year' };
 
 function getBookmarkHref(bookmark) {
 	return bookmark.target === 'provider'
@@ -18,9 +19,7 @@ function getBookmarkHref(bookmark) {
 }
 
 export const BookmarkRow = memo(function BookmarkRow({ bookmark }) {
-	const link = useLink();
 	const { icon, subtitle, amount } = describeBookmark(bookmark);
-	const isFromOtherPlan = bookmark.snapshot && !isLinkedPlan(bookmark.snapshot.plan, link);
 
 	return (
 		<DeletableRow
@@ -32,7 +31,16 @@ export const BookmarkRow = memo(function BookmarkRow({ bookmark }) {
 			onPress={() => router.push(getBookmarkHref(bookmark))}
 			onDelete={() => removeFromBookmarks(bookmark)}
 		>
-			{isFromOtherPlan && <Text className="text-sm text-warning">From another plan</Text>}
+			{bookmark.snapshot && <PlanWarning plan={bookmark.snapshot.plan} />}
 		</DeletableRow>
 	);
 });
+
+function PlanWarning({ plan }) {
+	const planStatus = usePlanStatus(plan);
+
+	if (planStatus === 'current') {
+		return null;
+	}
+	return <Text className="text-sm text-warning">{PLAN_WARNINGS[planStatus]}</Text>;
+}

@@ -1,15 +1,22 @@
 import { UnavailableBanner } from '@/components/status/UnavailableBanner';
 import { Banner } from '@/components/ui/banner';
+import { usePlanStatus } from '@/hooks/usePlanStatus';
 import { formatShortDate } from '@/lib/format';
-import { isLinkedPlan } from '@/lib/snapshots';
-import { useLink } from '@/stores/link';
+
+const PLAN_WARNINGS = {
+	other: { title: 'This is from another plan.', message: 'Your costs and network may differ now.' },
+	ended: {
+		title: 'This is from a past plan year.',
+		message: 'Your deductible has reset, so you may pay more now.',
+	},
+};
 
 /**
- * Says why `snapshot` replaces fresh data, and whether it is from another plan.
+ * Says why `snapshot` replaces fresh data, and whether it is from another plan or plan year.
  * Data that is only cached in memory has no `savedAt`.
  */
 export function SnapshotBanner({ snapshot: { plan, savedAt }, onRetry }) {
-	const link = useLink();
+	const planStatus = usePlanStatus(plan);
 	const message = savedAt
 		? `Showing what you saved on ${formatShortDate(savedAt)}.`
 		: 'Showing what we last loaded.';
@@ -17,12 +24,7 @@ export function SnapshotBanner({ snapshot: { plan, savedAt }, onRetry }) {
 	return (
 		<>
 			<UnavailableBanner message={message} onRetry={onRetry} />
-			{!isLinkedPlan(plan, link) && (
-				<Banner
-					title="This is from another plan."
-					message="Your costs and network may differ now."
-				/>
-			)}
+			{planStatus !== 'current' && <Banner {...PLAN_WARNINGS[planStatus]} />}
 		</>
 	);
 }

@@ -11,9 +11,11 @@ import { ReviewsSection } from '@/components/detail/ReviewsSection';
 import { ServicesSection } from '@/components/detail/ServicesSection';
 import { Banner } from '@/components/ui/banner';
 import { Text } from '@/components/ui/text';
+import { usePlanStatus } from '@/hooks/usePlanStatus';
 import { useProviderParams } from '@/hooks/useProviderParams';
 import { formatDate } from '@/lib/format';
 import { getBreakdownHref } from '@/lib/providerRoutes';
+import { removeCostBenefits } from '@/lib/snapshots';
 import { useLink } from '@/stores/link';
 
 /** The content of Provider Detail. Its props are the result of useProviderListing. */
@@ -27,8 +29,13 @@ export function ProviderDetails({
 }) {
 	const { serviceCode, distanceMiles, area } = useProviderParams();
 	const { provider } = listing;
+	const planStatus = usePlanStatus(listing.plan);
+	const usableCost =
+		listing.cost && !isLive && planStatus !== 'current'
+			? removeCostBenefits(listing.cost)
+			: listing.cost;
 	// An in-network estimate would mislead about a provider who has left.
-	const cost = hasLeftNetwork ? null : listing.cost;
+	const cost = hasLeftNetwork ? null : usableCost;
 	const openBreakdown = () =>
 		router.push(getBreakdownHref(provider.id, { service: serviceCode, ...area }));
 

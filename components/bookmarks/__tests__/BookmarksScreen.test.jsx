@@ -10,6 +10,7 @@ import { buildSearch } from '@/tests/fixtures/search';
 import {
 	bookmarkProvider,
 	bookmarkProviders,
+	endPlanYear,
 	loadLinkedMember,
 	storeLink,
 } from '@/tests/memberData';
@@ -87,6 +88,15 @@ test.each([{ planId: 'gold' }, { planYear: 2028 }])(
 		expect(screen.getByText('From another plan')).toBeOnTheScreen();
 	},
 );
+
+test('marks a snapshot after its plan year ends', async () => {
+	await bookmarkProvider();
+	await endPlanYear();
+
+	renderWithProviders(<BookmarksScreen />);
+
+	expect(screen.getByText('From a past plan year')).toBeOnTheScreen();
+});
 
 test('renders no other row when bookmark 200 is added', async () => {
 	await bookmarkProviders(MAX_BOOKMARK_COUNT - 1);

@@ -8,7 +8,7 @@ import { useOpenProvider } from '@/hooks/useOpenProvider';
 import { useBookmarksStore } from '@/stores/bookmarks';
 import { buildEstimate, buildQuoteResponse } from '@/tests/fixtures/estimates';
 import { buildProviderRow, buildSearch, buildSearchSummary } from '@/tests/fixtures/search';
-import { bookmarkProvider, loadLinkedMember, storeLink } from '@/tests/memberData';
+import { bookmarkProvider, endPlanYear, loadLinkedMember, storeLink } from '@/tests/memberData';
 import { stubProviderApi, waitForRequests } from '@/tests/providerApi';
 import { createWrapper, renderWithProviders } from '@/tests/renderWithProviders';
 import { buildApiError } from '@/tests/stubApi';
@@ -103,6 +103,16 @@ describe('a bookmarked provider', () => {
 		await renderProvider();
 
 		expect(screen.getByText('This is from another plan.')).toBeOnTheScreen();
+	});
+
+	test('from an ended plan year says so in place of its deductible', async () => {
+		await endPlanYear();
+		goOffline();
+
+		await renderProvider();
+
+		expect(screen.getByText('This is from a past plan year.')).toBeOnTheScreen();
+		expect(screen.queryByText('Remaining deductible')).toBeNull();
 	});
 
 	test('is recorded as out of network in the snapshot after leaving it', async () => {

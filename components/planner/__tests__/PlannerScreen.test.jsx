@@ -5,7 +5,7 @@ import { ApiError } from '@/api/ApiError';
 import { fetchEstimates } from '@/api/estimates';
 import PlannerScreen from '@/app/(tabs)/planner';
 import { buildItemEstimate, buildPlannerResponse } from '@/tests/fixtures/planner';
-import { bookmarkProvider, loadLinkedMember, planService } from '@/tests/memberData';
+import { bookmarkProvider, endPlanYear, loadLinkedMember, planService } from '@/tests/memberData';
 import { pressControl } from '@/tests/pressControl';
 import { renderWithProviders } from '@/tests/renderWithProviders';
 import { resetMemory } from '@/tests/resetMemory';
@@ -116,6 +116,15 @@ test('marks an item that left the network, and shows no $0 for it', async () => 
 
 	expect(await screen.findByText('Not counted: not in your network')).toBeOnTheScreen();
 	expect(screen.queryByText('$0.00')).toBeNull();
+});
+
+test('does not show the stored total of a plan year that has ended', async () => {
+	await renderPlannedMri();
+	await endPlanYear();
+
+	await restartOffline();
+
+	expect(queryTotal()).toBeNull();
 });
 
 describe('after a cold start offline', () => {
