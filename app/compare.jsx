@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { ComparisonTable } from '@/components/compare/ComparisonTable';
 import { EstimateFootnote } from '@/components/estimates/EstimateFootnote';
+import { PreventiveBanner } from '@/components/estimates/PreventiveBanner';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
@@ -11,7 +12,7 @@ import { useComparison } from '@/hooks/useComparison';
 import { useShareText } from '@/hooks/useShare';
 import { buildComparisonShare } from '@/lib/shares';
 
-export default function CompareScreen() {
+export default function CompareProvidersScreen() {
 	const comparison = useComparison();
 	const shareText = useShareText();
 
@@ -19,7 +20,7 @@ export default function CompareScreen() {
 		return <EmptyComparison />;
 	}
 	const { summary, rows, isStale } = comparison;
-	const shareComparison = () => shareText(buildComparisonShare(summary.label, rows));
+	const shareComparison = () => shareText(buildComparisonShare(summary, rows));
 
 	return (
 		<Screen>
@@ -28,6 +29,7 @@ export default function CompareScreen() {
 				subtitle={summary.label}
 				actions={<IconButton icon="share-outline" label="Share" onPress={shareComparison} />}
 			/>
+			{summary.service && <PreventiveBanner service={summary.service} />}
 			<ComparisonTable comparison={comparison} />
 			{summary.service && <EstimateFootnote asOf={summary.benefitsFetchedAt} isStale={isStale} />}
 		</Screen>

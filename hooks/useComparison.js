@@ -35,6 +35,8 @@ export function useComparison() {
 		const { quote, estimate } = quotes[index].data ?? row;
 		return { ...row, quote, estimate };
 	});
-	const isStale = comparison.summary.isStale || quotes.some(({ isError }) => isError);
+	const isStale =
+		comparison.summary.isStale ||
+		quotes.some(({ data, isError }) => isError || data?.benefits.isStale);
 	return { ...comparison, rows, isStale };
 }

@@ -1,4 +1,4 @@
-import { ESTIMATE_UNAVAILABLE } from '@/lib/estimateText';
+import { ESTIMATE_UNAVAILABLE, PREVENTIVE_CAVEAT } from '@/lib/estimateText';
 import { formatCount, formatMoney, formatShortDate, joinDetails } from '@/lib/format';
 import { getProviderIcon } from '@/lib/providerText';
 import { countActiveFilters } from '@/lib/searches';
@@ -9,6 +9,9 @@ function describeStatus({ provider, cost, savedAt }) {
 	}
 	if (cost && !cost.estimate?.isCovered) {
 		return cost.estimate ? 'Not covered' : ESTIMATE_UNAVAILABLE;
+	}
+	if (cost?.service.preventiveCondition) {
+		return PREVENTIVE_CAVEAT;
 	}
 	return `saved ${formatShortDate(savedAt)}`;
 }

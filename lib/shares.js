@@ -26,12 +26,13 @@ function buildMessage(paragraphs, hasEstimate) {
 	return [...paragraphs, footer].join('\n\n');
 }
 
-function buildListShare(heading, rows) {
+function buildListShare(heading, service, rows) {
 	const paragraphs = rows.map((row) =>
 		joinLines(row.name, describeCosts(listCosts(row.estimate)), row.address),
 	);
 	const hasEstimate = rows.some((row) => row.estimate);
-	return buildMessage([heading, ...paragraphs], hasEstimate);
+	const condition = hasEstimate && service?.preventiveCondition;
+	return buildMessage([joinLines(heading, condition), ...paragraphs], hasEstimate);
 }
 
 /** Returns all that the text or the image of one provider may hold. `cost` is optional. */
@@ -63,10 +64,10 @@ export function buildProviderShare({
 /** Returns the text share of a search and its first rows. */
 export function buildSearchShare(search, summary, rows) {
 	const heading = search.city ? `${summary.label} near ${search.city}` : summary.label;
-	return buildListShare(heading, rows.slice(0, MAX_SHARED_PROVIDER_COUNT));
+	return buildListShare(heading, summary.service, rows.slice(0, MAX_SHARED_PROVIDER_COUNT));
 }
 
-/** Returns the text share of the compared `rows` of the search named `label`. */
-export function buildComparisonShare(label, rows) {
-	return buildListShare(`${label}: ${rows.length} providers compared`, rows);
+/** Returns the text share of the compared `rows` of a search. */
+export function buildComparisonShare({ label, service }, rows) {
+	return buildListShare(`${label}: ${rows.length} providers compared`, service, rows);
 }

@@ -1,4 +1,5 @@
 import { AlternativeCosts } from '@/components/estimates/AlternativeCosts';
+import { PreventiveBanner } from '@/components/estimates/PreventiveBanner';
 import { Banner } from '@/components/ui/banner';
 
 /** What an estimate depends on, shown wherever its amount leads. */
@@ -8,9 +9,7 @@ export function EstimateConditions({ service, estimate }) {
 	}
 	return (
 		<>
-			{service.preventiveCondition ? (
-				<Banner tone="success" icon="heart" message={service.preventiveCondition} />
-			) : null}
+			<PreventiveBanner service={service} />
 			<AlternativeCosts estimate={estimate} />
 		</>
 	);

@@ -70,6 +70,16 @@ describe('a search share', () => {
 		expect(message).toMatch(/^Knee MRI, no contrast\n/);
 	});
 
+	test('gives the condition of preventive care', () => {
+		const service = buildService({ preventiveCondition: 'Free as a routine screening.' });
+
+		const message = buildSearchShare(buildSearch(), buildSearchSummary({ service }), [
+			buildProviderRow(),
+		]);
+
+		expect(message).toContain('Free as a routine screening.');
+	});
+
 	test('lists at most five providers', () => {
 		const rows = Array.from({ length: 25 }, () => buildProviderRow());
 
@@ -82,7 +92,7 @@ describe('a search share', () => {
 test('a comparison share gives no cost for a provider without a price', () => {
 	const rows = [buildProviderRow(), buildProviderRow({ name: 'Lakeside', estimate: null })];
 
-	const message = buildComparisonShare('Knee MRI', rows);
+	const message = buildComparisonShare(buildSearchSummary(), rows);
 
 	expect(message).toContain('Lakeside\n2500 Bee Caves Rd');
 });
