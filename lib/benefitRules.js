@@ -62,8 +62,9 @@ export function listRuleConditions({
 		joinDetails(
 			describeDeductible(rule),
 			visitLimit && `${formatCount(visitLimit, 'visit')} a year`,
-			source === 'member' && describeSource(source)),
-isExcludedFromOopMax(rule) && 'Doesn’t count toward your out-of-pocket max,
+			source === 'member' && describeSource(source),
+		),
+		isExcludedFromOopMax(rule) && 'Doesn’t count toward your out-of-pocket max',
 		firstVisits &&
 			describeOtherRule(
 				`First ${formatCount(firstVisits.visitCount, 'visit')}`,
