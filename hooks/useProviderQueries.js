@@ -8,10 +8,7 @@ import {
 	fetchReviews,
 } from '@/api/providers';
 import { buildPlanKey, queryClient } from '@/api/queryClient';
-
-const CURSOR_PAGING = { initialPageParam: null, getNextPageParam: (page) => page.nextCursor };
-
-const flattenPages = ({ pages }) => pages.flatMap((page) => page.items);
+import { CURSOR_PAGING, flattenPages } from '@/lib/paging';
 
 const selectServices = (data) => ({
 	items: flattenPages(data),

@@ -4,6 +4,7 @@ import { fetchProviders } from '@/api/providers';
 import { buildPlanKey } from '@/api/queryClient';
 import { useSearchBookmark } from '@/hooks/useBookmark';
 import { useCanSearch } from '@/hooks/useCanSearch';
+import { CURSOR_PAGING, flattenPages } from '@/lib/paging';
 
 function useProviderPages(search, sort, filters) {
 	const { kind, term, termCode, lat, lng, radiusMiles: radius } = search;
@@ -12,22 +13,20 @@ function useProviderPages(search, sort, filters) {
 	return useInfiniteQuery({
 		queryKey: buildPlanKey('providers', params),
 		queryFn: ({ pageParam, signal }) => fetchProviders({ ...params, cursor: pageParam }, signal),
-		initialPageParam: null,
-		getNextPageParam: (page) => page.nextCursor,
+		...CURSOR_PAGING,
 		// The previous summary keeps the title and the group chips on screen while rows load.
 		placeholderData: keepPreviousData,
 	});
 }
 
 function selectContent(query, snapshot) {
-	const pages = query.data?.pages;
-	const summary = pages?.[0].summary;
+	const summary = query.data?.pages[0].summary;
 
 	if (query.isPending || query.isPlaceholderData) {
 		return { status: 'loading', rows: [], summary };
 	}
-	if (pages) {
-		return { status: 'loaded', rows: pages.flatMap((page) => page.items), summary };
+	if (query.data) {
+		return { status: 'loaded', rows: flattenPages(query.data), summary };
 	}
 	if (snapshot?.items.length > 0) {
 		return { status: 'snapshot', rows: snapshot.items, summary: snapshot.summary, snapshot };

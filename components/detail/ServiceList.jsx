@@ -1,15 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
-import { ActivityIndicator, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ProviderErrorState } from '@/components/detail/ProviderErrorState';
 import { ServiceRow } from '@/components/detail/ServiceRow';
-import { RetryRow } from '@/components/status/RetryRow';
+import { NextPageStatus } from '@/components/status/NextPageStatus';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListGroupItem } from '@/components/ui/list-group';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { loadNextPage } from '@/lib/paging';
 
 const MARGIN = 16;
 
@@ -18,12 +19,6 @@ export function ServiceList({ query, onClearSearch }) {
 	const insets = useSafeAreaInsets();
 	const refreshControl = usePullToRefresh(query.refetch);
 	const items = query.data?.items ?? [];
-
-	function loadNextPage() {
-		if (query.hasNextPage && !query.isFetching) {
-			query.fetchNextPage();
-		}
-	}
 
 	if (items.length === 0) {
 		return (
@@ -41,8 +36,12 @@ export function ServiceList({ query, onClearSearch }) {
 					<ServiceRow quotedService={item} subtitle={item.service.description} />
 				</ListGroupItem>
 			)}
-			onEndReached={loadNextPage}
-			ListFooterComponent={<NextPageStatus query={query} />}
+			onEndReached={() => loadNextPage(query)}
+			ListFooterComponent={
+				query.hasNextPage ? (
+					<NextPageStatus query={query} subject="services" retryClassName="mt-3" />
+				) : null
+			}
 			refreshControl={refreshControl}
 			keyboardShouldPersistTaps="handled"
 			keyboardDismissMode="on-drag"
@@ -70,13 +69,4 @@ function Placeholder({ query, onClearSearch }) {
 			<Button label="Show all services" variant="secondary" onPress={onClearSearch} />
 		</EmptyState>
 	);
-}
-
-function NextPageStatus({ query }) {
-	if (query.isFetchingNextPage) {
-		return <ActivityIndicator aria-label="Loading more services" className="py-4" />;
-	}
-	return query.isFetchNextPageError ? (
-		<RetryRow subject="more services" onRetry={query.fetchNextPage} className="mt-3" />
-	) : null;
 }

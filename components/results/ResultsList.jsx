@@ -1,12 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { EstimateFootnote } from '@/components/estimates/EstimateFootnote';
 import { ResultsOverview } from '@/components/results/ResultsOverview';
-import { RetryRow } from '@/components/status/RetryRow';
+import { NextPageStatus } from '@/components/status/NextPageStatus';
 import { TextLink } from '@/components/ui/text-link';
 import { useCanSearch } from '@/hooks/useCanSearch';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { loadNextPage } from '@/lib/paging';
 
 // Otherwise a banner that appears above the rows would be scrolled out of view.
 const NO_SCROLL_ANCHOR = { disabled: true };
@@ -14,12 +15,6 @@ const NO_SCROLL_ANCHOR = { disabled: true };
 export function ResultsList({ search, results, bottomInset, renderCard, onChangeLocation }) {
 	const { rows, query } = results;
 	const refreshControl = usePullToRefresh(query.refetch);
-
-	function loadNextPage() {
-		if (query.hasNextPage && !query.isFetching && !query.isError) {
-			query.fetchNextPage();
-		}
-	}
 
 	return (
 		<FlashList
@@ -32,7 +27,7 @@ export function ResultsList({ search, results, bottomInset, renderCard, onChange
 			contentContainerStyle={{ paddingBottom: bottomInset }}
 			maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
 			refreshControl={refreshControl}
-			onEndReached={loadNextPage}
+			onEndReached={() => loadNextPage(query)}
 			onEndReachedThreshold={1}
 		/>
 	);
@@ -41,13 +36,8 @@ export function ResultsList({ search, results, bottomInset, renderCard, onChange
 function ListFooter({ results: { summary, query }, onChangeLocation }) {
 	const canSearch = useCanSearch();
 
-	if (query.hasNextPage && query.isError && !query.isFetching) {
-		return (
-			<RetryRow subject="more providers" className="mx-4 mb-4" onRetry={query.fetchNextPage} />
-		);
-	}
 	if (query.hasNextPage) {
-		return <ActivityIndicator aria-label="Loading more providers" className="h-16" />;
+		return <NextPageStatus query={query} subject="providers" retryClassName="mx-4 mb-4" />;
 	}
 	return (
 		<View className="items-start gap-4 px-4 pb-4">

@@ -33,7 +33,7 @@ export function CatalogBrowser({ kind, category, onChangeCategory, onSelect }) {
 		return <SpecialtyList onSelect={onSelect} />;
 	}
 	if (category) {
-		return <ServiceList category={category} onChange={onChangeCategory} onSelect={onSelect} />;
+		return <CategoryServices category={category} onChange={onChangeCategory} onSelect={onSelect} />;
 	}
 	return <CategoryList onSelect={onChangeCategory} />;
 }
@@ -49,7 +49,7 @@ function SpecialtyList({ onSelect }) {
 	);
 }
 
-function ServiceList({ category, onChange, onSelect }) {
+function CategoryServices({ category, onChange, onSelect }) {
 	const query = useCatalogItems({ kind: 'service', category });
 
 	return (
