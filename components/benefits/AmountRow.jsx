@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 
+import { FieldError } from '@/components/ui/field-error';
 import { MAX_FONT_SCALE, Text } from '@/components/ui/text';
 import { TextLink } from '@/components/ui/text-link';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -64,11 +65,7 @@ export function AmountRow({ control, name, sectionTitle, title, source, enteredO
 					)}
 				/>
 			</View>
-			{error && (
-				<Text variant="note" role="alert" aria-live="polite" className="text-destructive">
-					{error.message}
-				</Text>
-			)}
+			<FieldError message={error?.message} />
 		</View>
 	);
 }

@@ -27,6 +27,9 @@ export function ResultsList({ search, results, bottomInset, renderCard, onChange
 			contentContainerStyle={{ paddingBottom: bottomInset }}
 			maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
 			refreshControl={refreshControl}
+			// A sheet in the header is a descendant of this list, which would take its first tap to
+			// close the keyboard.
+			keyboardShouldPersistTaps="handled"
 			onEndReached={() => loadNextPage(query)}
 			onEndReachedThreshold={1}
 		/>
