@@ -19,6 +19,13 @@ function checkBundle(platform, bundlePath) {
 		throw new Error(`The ${platform} bundle contains ${developmentSources.join(', ')}.`);
 	}
 
+	// Starting Metro empties NativeWind's cached stylesheet, the only source of this variable.
+	if (!fs.readFileSync(bundlePath).includes('--muted-foreground')) {
+		throw new Error(
+			`The ${platform} bundle has no stylesheet. Did another Metro start during the export?`,
+		);
+	}
+
 	const megabytes = fs.statSync(bundlePath).size / 1e6;
 	console.log(`${platform}: ${megabytes.toFixed(2)} MB, ${sources.length} modules, none from dev/`);
 	if (megabytes > MAX_BUNDLE_MEGABYTES) {
