@@ -3,7 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchLinked, openRoute, restartApp } from '@/e2e/support/launchApp';
 import { findFigure, openKneeMri } from '@/e2e/support/providers';
-import { findProviderCards, pressControl, searchFor } from '@/e2e/support/search';
+import { findProviderCards, searchFor } from '@/e2e/support/search';
+import { pressControl } from '@/tests/pressControl';
 
 const REVIEW_LABEL = /^\d out of 5 stars$/;
 
@@ -13,37 +14,37 @@ async function readStoredText() {
 }
 
 test('Provider Detail shows ten reviews, and ten more after "More"', async () => {
-	const { user } = await launchLinked();
-	await openKneeMri(user);
+	await launchLinked();
+	await openKneeMri();
 	expect(await screen.findAllByLabelText(REVIEW_LABEL)).toHaveLength(10);
 
-	await pressControl(user, 'More');
+	await pressControl('More');
 
 	await waitFor(() => expect(screen.getAllByLabelText(REVIEW_LABEL).length).toBe(20));
 });
 
 test('a bookmarked search opens its providers after a cold start offline', async () => {
-	const { user, adapters } = await launchLinked();
-	await searchFor(user, 'knee MRI');
+	const { adapters } = await launchLinked();
+	await searchFor('knee MRI');
 	await findProviderCards();
-	await pressControl(user, 'Bookmark');
+	await pressControl('Bookmark');
 	adapters.setOnline(false);
 	await restartApp(adapters);
 
-	await pressControl(user, 'Bookmarks, 1 saved');
-	await pressControl(user, /^Knee MRI, no contrast/);
-	await pressControl(user, /Barton Creek Radiology/);
+	await pressControl('Bookmarks, 1 saved');
+	await pressControl(/^Knee MRI, no contrast/);
+	await pressControl(/Barton Creek Radiology/);
 
 	expect(await findFigure('Your estimated cost')).toHaveTextContent('$680.00');
 });
 
 test('signing out leaves a bookmark’s estimate on the phone, and no benefit figure', async () => {
-	const { user } = await launchLinked();
-	await openKneeMri(user);
-	await pressControl(user, 'Bookmark');
+	await launchLinked();
+	await openKneeMri();
+	await pressControl('Bookmark');
 
 	openRoute('/account');
-	await pressControl(user, 'Sign out');
+	await pressControl('Sign out');
 	await screen.findByText('Continue with Google');
 
 	const storedText = await readStoredText();

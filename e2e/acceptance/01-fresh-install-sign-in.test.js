@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { launchSignedOut, openRoute, signInWithGoogle } from '@/e2e/support/launchApp';
 
 test('after signing in on a fresh install, Link Insurance appears and search is locked', async () => {
-	const { user } = await launchSignedOut();
+	await launchSignedOut();
 
-	await signInWithGoogle(user);
+	await signInWithGoogle();
 	await screen.findByText('Link your insurance');
 	openRoute('/search');
 

@@ -1,12 +1,12 @@
 import { launchLinked } from '@/e2e/support/launchApp';
 import { findFigure, openKneeMri } from '@/e2e/support/providers';
-import { pressControl } from '@/e2e/support/search';
+import { pressControl } from '@/tests/pressControl';
 
 test('a $1,200 price with $2,000 of deductible costs $1,200.00, and the plan pays $0.00', async () => {
-	const { user } = await launchLinked({ username: 'unmet' });
-	await openKneeMri(user);
+	await launchLinked({ username: 'unmet' });
+	await openKneeMri();
 
-	await pressControl(user, 'How we got this number');
+	await pressControl('How we got this number');
 
 	expect(await findFigure('Your estimated cost')).toHaveTextContent('$1,200.00');
 	expect(await findFigure('Estimated plan payment')).toHaveAccessibleName(/: \$0\.00/);

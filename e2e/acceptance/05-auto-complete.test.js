@@ -1,16 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { launchLinked } from '@/e2e/support/launchApp';
 import { openSearchEntry } from '@/e2e/support/search';
 
 test('"MR" suggests MRI, and "M" alone suggests nothing', async () => {
-	const { user } = await launchLinked();
-	const field = await openSearchEntry(user);
+	await launchLinked();
+	const field = await openSearchEntry();
 
-	await user.type(field, 'MR');
+	await userEvent.type(field, 'MR');
 	expect(await screen.findByRole('button', { name: /^MRI · / })).toBeOnTheScreen();
 
-	await user.type(field, '{Backspace}');
+	await userEvent.type(field, '{Backspace}');
 	expect(field).toHaveDisplayValue('M');
 	expect(screen.queryByRole('button', { name: /MRI/ })).not.toBeOnTheScreen();
 });

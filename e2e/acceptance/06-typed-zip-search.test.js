@@ -2,10 +2,10 @@ import { launchLinked } from '@/e2e/support/launchApp';
 import { chooseLocation, findProviderCards, getCardNumber, searchFor } from '@/e2e/support/search';
 
 test('with location denied, a ZIP code lists cardiologists by distance, with ratings and addresses', async () => {
-	const { user } = await launchLinked({ permission: { status: 'denied', canAskAgain: true } });
+	await launchLinked({ permission: { status: 'denied', canAskAgain: true } });
 
-	await chooseLocation(user, '78701');
-	await searchFor(user, 'cardiology', 'Specialty');
+	await chooseLocation('78701');
+	await searchFor('cardiology', 'Specialty');
 
 	const cards = await findProviderCards();
 	const distances = cards.map((card) => getCardNumber(card, /([\d.]+) mi$/));

@@ -3,17 +3,17 @@ import { router } from 'expo-router';
 
 import { launchLinked, restartApp } from '@/e2e/support/launchApp';
 import { findFigure, openKneeMri } from '@/e2e/support/providers';
-import { pressControl } from '@/e2e/support/search';
+import { pressControl } from '@/tests/pressControl';
 
 test('a bookmark shows its cost figures after a cold start offline, and a swipe deletes it', async () => {
-	const { user, adapters } = await launchLinked();
-	await openKneeMri(user);
-	await pressControl(user, 'Bookmark');
+	const { adapters } = await launchLinked();
+	await openKneeMri();
+	await pressControl('Bookmark');
 	adapters.setOnline(false);
 	await restartApp(adapters);
 
-	await pressControl(user, 'Bookmarks, 1 saved');
-	await pressControl(user, /Barton Creek Radiology/);
+	await pressControl('Bookmarks, 1 saved');
+	await pressControl(/Barton Creek Radiology/);
 
 	expect(await screen.findByText(/^Showing what you saved on/)).toBeOnTheScreen();
 	expect(await findFigure('Your estimated cost')).toHaveTextContent('$680.00');

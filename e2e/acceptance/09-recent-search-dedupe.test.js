@@ -5,10 +5,10 @@ import { launchLinked } from '@/e2e/support/launchApp';
 import { findProviderCards, searchFor } from '@/e2e/support/search';
 
 test('a search that runs twice is one recent search, at the top', async () => {
-	const { user } = await launchLinked();
+	await launchLinked();
 
 	for (const term of ['MRI', 'X-ray', 'MRI']) {
-		await searchFor(user, term);
+		await searchFor(term);
 		await findProviderCards();
 		act(() => router.back());
 	}

@@ -5,22 +5,23 @@ import { openTab } from '@/e2e/support/account';
 import { refreshBenefits } from '@/e2e/support/benefits';
 import { launchLinked } from '@/e2e/support/launchApp';
 import { finishOnboarding, logInAtInsurer } from '@/e2e/support/onboarding';
-import { findProviderCards, pressControl, searchFor } from '@/e2e/support/search';
+import { findProviderCards, searchFor } from '@/e2e/support/search';
+import { pressControl } from '@/tests/pressControl';
 
 test('a rejected token shows the relink banner, and blocks search until the member relinks', async () => {
-	const { user, grant } = await launchLinked();
+	const { grant } = await launchLinked();
 
 	await setInsurerFault(grant, 'rejected');
-	await refreshBenefits(user);
-	await openTab(user, 'Home');
+	await refreshBenefits();
+	await openTab('Home');
 
 	expect(await screen.findByText('Relink to search again.')).toBeVisible();
 	expect(screen.getByRole('button', { name: 'Search for care' })).toBeDisabled();
 
-	await pressControl(user, 'Relink');
-	await logInAtInsurer(user, 'standard');
-	await finishOnboarding(user);
-	await searchFor(user, 'MRI');
+	await pressControl('Relink');
+	await logInAtInsurer('standard');
+	await finishOnboarding();
+	await searchFor('MRI');
 
 	expect(await findProviderCards()).not.toHaveLength(0);
 });

@@ -1,25 +1,20 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { launchLinked } from '@/e2e/support/launchApp';
-import {
-	findProviderCards,
-	getCardName,
-	getCardNumber,
-	pressControl,
-	searchFor,
-} from '@/e2e/support/search';
+import { findProviderCards, getCardName, getCardNumber, searchFor } from '@/e2e/support/search';
+import { pressControl } from '@/tests/pressControl';
 
 const getCost = (card) => getCardNumber(card, /^\$([\d,.]+)$/);
 const getRating = (card) => getCardNumber(card, /^(\d\.\d) \(/);
 
 test('the cheapest knee MRI rated 4 or higher outside a hospital is compared with two others', async () => {
-	const { user } = await launchLinked();
-	await searchFor(user, 'knee MRI');
-	await pressControl(user, 'Filters');
-	await pressControl(user, '4.0+', 'radio');
-	await pressControl(user, 'Leave out hospitals', 'switch');
-	await pressControl(user, 'Show results');
-	await pressControl(user, 'Compare');
+	await launchLinked();
+	await searchFor('knee MRI');
+	await pressControl('Filters');
+	await pressControl('4.0+', 'radio');
+	await pressControl('Leave out hospitals', 'switch');
+	await pressControl('Show results');
+	await pressControl('Compare');
 
 	const cards = await findProviderCards();
 	const chosenCards = cards.slice(0, 3);
@@ -28,9 +23,9 @@ test('the cheapest knee MRI rated 4 or higher outside a hospital is compared wit
 	expect(screen.queryByText('Facility · Hospital')).not.toBeOnTheScreen();
 
 	for (const card of chosenCards) {
-		await user.press(card);
+		await userEvent.press(card);
 	}
-	await pressControl(user, 'Compare 3 providers');
+	await pressControl('Compare 3 providers');
 
 	const columns = await screen.findAllByTestId('compared-provider');
 	expect(columns.map(getCardName)).toEqual(chosenNames);

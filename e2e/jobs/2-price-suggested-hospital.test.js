@@ -1,21 +1,22 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { launchLinked } from '@/e2e/support/launchApp';
 import { findFigure } from '@/e2e/support/providers';
-import { pressControl, searchFor } from '@/e2e/support/search';
+import { searchFor } from '@/e2e/support/search';
+import { pressControl } from '@/tests/pressControl';
 
 test('an MRI priced at a hospital found by name leads to the cheaper choice', async () => {
-	const { user } = await launchLinked();
-	await searchFor(user, 'Capitol General', 'Doctor');
-	await pressControl(user, /Capitol General Hospital/);
+	await launchLinked();
+	await searchFor('Capitol General', 'Doctor');
+	await pressControl(/Capitol General Hospital/);
 
-	await pressControl(user, /^All \d+ services$/);
-	await user.type(await screen.findByRole('searchbox'), 'knee mri');
-	await pressControl(user, /^Knee MRI, no contrast/);
+	await pressControl(/^All \d+ services$/);
+	await userEvent.type(await screen.findByRole('searchbox'), 'knee mri');
+	await pressControl(/^Knee MRI, no contrast/);
 
 	expect(await findFigure('Your estimated cost')).toHaveTextContent('$1,010.00');
 
-	await pressControl(user, /Save \$580 at Lakeside Imaging/);
+	await pressControl(/Save \$580 at Lakeside Imaging/);
 
 	expect(await findFigure('Your estimated cost')).toHaveTextContent('$430.00');
 });

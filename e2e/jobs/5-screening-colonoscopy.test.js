@@ -1,16 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { launchLinked } from '@/e2e/support/launchApp';
 import { findFigure } from '@/e2e/support/providers';
-import { findProviderCards, pressControl, searchFor } from '@/e2e/support/search';
+import { findProviderCards, searchFor } from '@/e2e/support/search';
+import { pressControl } from '@/tests/pressControl';
 
 test('a screening colonoscopy costs $0 under its condition, beside the cost of a diagnostic one', async () => {
-	const { user } = await launchLinked();
-	await searchFor(user, 'screening colonoscopy');
+	await launchLinked();
+	await searchFor('screening colonoscopy');
 	const [firstCard] = await findProviderCards();
 
-	await user.press(firstCard);
-	await pressControl(user, 'How we got this number');
+	await userEvent.press(firstCard);
+	await pressControl('How we got this number');
 
 	expect(await findFigure('Your estimated cost')).toHaveTextContent('$0.00');
 	expect(screen.getByText(/^Free as a routine screening/)).toBeOnTheScreen();

@@ -1,20 +1,18 @@
-import { screen } from '@testing-library/react-native';
-
 import { launchSignedOut, signInWithGoogle } from '@/e2e/support/launchApp';
+import { linkLarkspur, finishOnboarding } from '@/e2e/support/onboarding';
 import { findFigure } from '@/e2e/support/providers';
-import { chooseLocation, pressControl, searchFor } from '@/e2e/support/search';
+import { chooseLocation, searchFor } from '@/e2e/support/search';
+import { pressControl } from '@/tests/pressControl';
 
 test('a new member goes from Welcome to their own cost for an MRI near 78701', async () => {
-	const { user } = await launchSignedOut();
+	await launchSignedOut();
 
-	await signInWithGoogle(user);
-	await pressControl(user, /Larkspur Health/);
-	const usernameField = await screen.findByLabelText('Insurer username');
-	await user.type(usernameField, 'standard', { submitEditing: true });
-	await user.press(await screen.findByRole('button', { name: 'Start searching', disabled: false }));
-	await chooseLocation(user, '78701');
-	await searchFor(user, 'MRI');
-	await pressControl(user, /Barton Creek Radiology/);
+	await signInWithGoogle();
+	await linkLarkspur('standard');
+	await finishOnboarding();
+	await chooseLocation('78701');
+	await searchFor('MRI');
+	await pressControl(/Barton Creek Radiology/);
 
 	expect(await findFigure('Average price')).toHaveTextContent(/\$1,200\.00/);
 	expect(await findFigure('Your estimated cost')).toHaveTextContent('$680.00');

@@ -4,59 +4,60 @@ import { router } from 'expo-router';
 
 import { confirmAccountAction, openTab } from '@/e2e/support/account';
 import { launchLinked, restartApp } from '@/e2e/support/launchApp';
-import { findProviderCards, pressControl, searchFor } from '@/e2e/support/search';
+import { findProviderCards, searchFor } from '@/e2e/support/search';
+import { pressControl } from '@/tests/pressControl';
 
 test('Change plan replaces the benefits', async () => {
-	const { user } = await launchLinked({ username: 'unmet' });
-	await openTab(user, 'Account');
+	await launchLinked({ username: 'unmet' });
+	await openTab('Account');
 
-	await pressControl(user, 'Change plan');
-	await pressControl(user, /Deductible \$700/, 'radio');
-	await pressControl(user, 'This is my plan');
-	await openTab(user, 'Home');
+	await pressControl('Change plan');
+	await pressControl(/Deductible \$700/, 'radio');
+	await pressControl('This is my plan');
+	await openTab('Home');
 
 	expect(await screen.findByText('$700 left')).toBeVisible();
 });
 
 test('a cancelled relink leaves the plan linked', async () => {
-	const { user, adapters } = await launchLinked();
-	await openTab(user, 'Account');
-	await pressControl(user, 'Relink insurance');
-	await pressControl(user, 'Alder Mutual');
+	const { adapters } = await launchLinked();
+	await openTab('Account');
+	await pressControl('Relink insurance');
+	await pressControl('Alder Mutual');
 	await screen.findByLabelText('Insurer username');
 
-	await pressControl(user, 'Close');
+	await pressControl('Close');
 	await restartApp(adapters);
-	await searchFor(user, 'MRI');
+	await searchFor('MRI');
 
 	expect(await findProviderCards()).not.toHaveLength(0);
 });
 
 test('Unlink returns to Link Insurance', async () => {
-	const { user } = await launchLinked();
+	await launchLinked();
 
-	await confirmAccountAction(user, 'Unlink insurance', 'Unlink');
+	await confirmAccountAction('Unlink insurance', 'Unlink');
 
 	expect(await screen.findByText(/^Search unlocks once your plan is linked/)).toBeVisible();
 });
 
 test('Clear recent searches empties the list on Home', async () => {
-	const { user } = await launchLinked();
-	await searchFor(user, 'MRI');
+	await launchLinked();
+	await searchFor('MRI');
 	await findProviderCards();
 	act(() => router.back());
 
-	await confirmAccountAction(user, 'Clear recent searches', 'Clear');
-	await openTab(user, 'Home');
+	await confirmAccountAction('Clear recent searches', 'Clear');
+	await openTab('Home');
 
 	expect(await screen.findByText("No searches yet — try 'MRI'.")).toBeVisible();
 });
 
 test('Appearance survives a restart', async () => {
-	const { user, adapters } = await launchLinked();
-	await openTab(user, 'Account');
-	await pressControl(user, /Appearance/);
-	await pressControl(user, 'Dark', 'radio');
+	const { adapters } = await launchLinked();
+	await openTab('Account');
+	await pressControl(/Appearance/);
+	await pressControl('Dark', 'radio');
 
 	await restartApp(adapters);
 	await screen.findByText('Find care');
@@ -65,12 +66,12 @@ test('Appearance survives a restart', async () => {
 });
 
 test('Download my data opens a file that holds the member’s plan', async () => {
-	const { user, adapters } = await launchLinked();
-	await openTab(user, 'Account');
+	const { adapters } = await launchLinked();
+	await openTab('Account');
 
-	await pressControl(user, 'Download my data');
-	await pressControl(user, 'Prepare my file');
-	await pressControl(user, 'Download');
+	await pressControl('Download my data');
+	await pressControl('Prepare my file');
+	await pressControl('Download');
 	await waitFor(() => expect(adapters.openUrl).toHaveBeenCalled());
 
 	const { data } = await axios.get(adapters.openUrl.mock.lastCall[0], { responseType: 'text' });

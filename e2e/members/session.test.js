@@ -10,35 +10,35 @@ import {
 	openRoute,
 	restartApp,
 } from '@/e2e/support/launchApp';
-import { pressControl } from '@/e2e/support/search';
+import { pressControl } from '@/tests/pressControl';
 
 test('Facebook signs in too', async () => {
-	const { user } = await launchSignedOut();
+	await launchSignedOut();
 
-	await pressControl(user, 'Continue with Facebook');
-	await pressControl(user, 'Account');
+	await pressControl('Continue with Facebook');
+	await pressControl('Account');
 
 	expect(await screen.findByText('Signed in with Facebook')).toBeVisible();
 });
 
 test('a member without a plan can sign out', async () => {
-	const { user } = await launchUnlinked();
+	await launchUnlinked();
 
-	await pressControl(user, 'Account');
-	await pressControl(user, 'Sign out');
+	await pressControl('Account');
+	await pressControl('Sign out');
 
 	expect(await screen.findByText('Continue with Google')).toBeVisible();
 });
 
 test('signing out revokes the session on the server', async () => {
-	const { user, adapters } = await launchLinked();
+	const { adapters } = await launchLinked();
 	const headers = {
 		Authorization: `Bearer ${await adapters.secureStorage.getItem('sessionToken')}`,
 	};
 	const fetchLink = () => axios.get(`${adapters.apiUrl}/links/current`, { headers });
 
-	await openTab(user, 'Account');
-	await pressControl(user, 'Sign out');
+	await openTab('Account');
+	await pressControl('Sign out');
 
 	await waitFor(() => expect(fetchLink()).rejects.toMatchObject({ status: 401 }));
 });
@@ -53,32 +53,32 @@ test('a session that the server revoked returns to Welcome with the reason', asy
 });
 
 test('a launch offline shows Home and the stored benefits', async () => {
-	const { user, adapters } = await launchLinked();
+	const { adapters } = await launchLinked();
 	await screen.findByText('$500 left');
 
 	adapters.setOnline(false);
 	await restartApp(adapters);
 	await screen.findByText('Find care');
-	await openTab(user, 'Benefits');
+	await openTab('Benefits');
 
 	expect(await screen.findByText('may be out of date')).toBeVisible();
 	expect(screen.getByText('$500 left')).toBeVisible();
 });
 
 test('an unknown route leads back to Home', async () => {
-	const { user } = await launchLinked();
+	await launchLinked();
 
 	openRoute('/unknown');
-	await pressControl(user, 'Go to start');
+	await pressControl('Go to start');
 
 	expect(await screen.findByText('Find care')).toBeVisible();
 });
 
 test('an unknown route leads back to Welcome when signed out', async () => {
-	const { user } = await launchSignedOut();
+	await launchSignedOut();
 
 	openRoute('/unknown');
-	await pressControl(user, 'Go to start');
+	await pressControl('Go to start');
 
 	expect(await screen.findByText('Continue with Google')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, cleanupAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 
@@ -8,6 +8,7 @@ import { AdaptersContext } from '@/context/AdaptersContext';
 import { createMemberClient, linkMember } from '@/dev/testMembers';
 import { useSessionStore } from '@/stores/session';
 import { createFakeAdapters } from '@/tests/createFakeAdapters';
+import { pressControl } from '@/tests/pressControl';
 import { resetMemory } from '@/tests/resetMemory';
 
 // The router's testing library installs a Reanimated mock that lacks `useReducedMotion`.
@@ -26,18 +27,18 @@ async function renderApp(adapters, initialUrl) {
 export async function launchSignedOut(options) {
 	const adapters = createFakeAdapters(options);
 	await renderApp(adapters);
-	return { adapters, user: userEvent.setup() };
+	return { adapters };
 }
 
 /** Presses "Continue with Google" on Welcome. */
-export async function signInWithGoogle(user) {
-	await user.press(await screen.findByRole('button', { name: 'Continue with Google' }));
+export async function signInWithGoogle() {
+	await pressControl('Continue with Google');
 }
 
 /** Starts the app for a new user who has no plan, at Link Insurance. */
 export async function launchUnlinked(options) {
 	const app = await launchSignedOut(options);
-	await signInWithGoogle(app.user);
+	await signInWithGoogle();
 	await screen.findByText('Link your insurance');
 	return app;
 }
@@ -52,7 +53,7 @@ export async function launchLinked({ username = 'standard', insurerId, ...option
 	const grant = await linkMember(client, username, insurerId);
 
 	const app = await launchSignedOut({ subject, ...options });
-	await signInWithGoogle(app.user);
+	await signInWithGoogle();
 	await screen.findByText('Find care');
 	return { ...app, client, grant };
 }

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl, searchFor } from '@/e2e/support/search';
+import { searchFor } from '@/e2e/support/search';
+import { pressControl } from '@/tests/pressControl';
 
 /** From Home, opens the facility that prices a knee MRI at $1,200. */
-export async function openKneeMri(user) {
-	await searchFor(user, 'knee MRI');
-	await pressControl(user, /Barton Creek Radiology/);
+export async function openKneeMri() {
+	await searchFor('knee MRI');
+	await pressControl(/Barton Creek Radiology/);
 	await screen.findByText('How we got this number');
 }
 

@@ -1,28 +1,25 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 
-/** Presses the control that has `name`, once it is on screen. */
-export async function pressControl(user, name, role = 'button') {
-	await user.press(await screen.findByRole(role, { name }));
-}
+import { pressControl } from '@/tests/pressControl';
 
 /** Opens search entry from Home, and returns its field. `kind` is the label of a segment. */
-export async function openSearchEntry(user, kind = 'Service') {
-	await pressControl(user, kind, 'radio');
-	await pressControl(user, 'Search for care');
+export async function openSearchEntry(kind = 'Service') {
+	await pressControl(kind, 'radio');
+	await pressControl('Search for care');
 	return screen.findByRole('searchbox', { name: 'Search' });
 }
 
 /** Submits `term` from Home. */
-export async function searchFor(user, term, kind) {
-	await user.type(await openSearchEntry(user, kind), term, { submitEditing: true });
+export async function searchFor(term, kind) {
+	await userEvent.type(await openSearchEntry(kind), term, { submitEditing: true });
 }
 
 /** Sets the location chip to the first match of `text`. `radius` is the label of a segment. */
-export async function chooseLocation(user, text, radius = '25 mi') {
-	await pressControl(user, / · \d+ mi$/);
-	await user.type(screen.getByLabelText('Or type a place'), text, { submitEditing: true });
-	await pressControl(user, radius, 'radio');
-	await user.press(await screen.findByRole('button', { name: 'Done', disabled: false }));
+export async function chooseLocation(text, radius = '25 mi') {
+	await pressControl(/ · \d+ mi$/);
+	await userEvent.type(screen.getByLabelText('Or type a place'), text, { submitEditing: true });
+	await pressControl(radius, 'radio');
+	await userEvent.press(await screen.findByRole('button', { name: 'Done', disabled: false }));
 }
 
 /** Returns the cards of Results, in order, once there are any. */
