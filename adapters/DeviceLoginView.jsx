@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { Networking } from 'react-native';
 import { WebView } from 'react-native-webview';
 
-import { isRedirectUrl } from '@/lib/insurerLogin';
+import { isRedirectUrl } from '@/lib/link/insurerLogin';
 
 // iOS applies the list to frames too, and CAPTCHA widgets load about:srcdoc frames.
 const ALLOWED_ORIGINS = ['https://*', 'http://*', 'about:srcdoc'];

@@ -10,9 +10,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { queryClient } from '@/api/queryClient';
 import { RootStack } from '@/components/app/RootStack';
 import { ToastHost } from '@/components/ui/toast';
-import { useAppSetup } from '@/hooks/useAppSetup';
-import { useLiveUpdates } from '@/hooks/useLiveUpdates';
-import { useNavigationTheme } from '@/hooks/useNavigationTheme';
+import { useAppSetup } from '@/hooks/app/useAppSetup';
+import { useLiveUpdates } from '@/hooks/app/useLiveUpdates';
+import { useNavigationTheme } from '@/hooks/app/useNavigationTheme';
 
 export { RenderErrorScreen as ErrorBoundary } from '@/components/app/RenderErrorScreen';
 

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/stack-header';
-import { useComparison } from '@/hooks/useComparison';
+import { useComparison } from '@/hooks/search/useComparison';
 import { useShareText } from '@/hooks/useShare';
 import { buildComparisonShare } from '@/lib/shares';
 

@@ -11,10 +11,10 @@ import { LinkExpiredBanner } from '@/components/status/LinkExpiredBanner';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { Screen } from '@/components/ui/screen';
 import { SEARCH_KINDS } from '@/constants/search';
-import { useCanSearch } from '@/hooks/useCanSearch';
-import { useDebouncedTerm } from '@/hooks/useDebouncedTerm';
-import { useStartSearch } from '@/hooks/useStartSearch';
-import { getItemSubject } from '@/lib/searches';
+import { useCanSearch } from '@/hooks/search/useCanSearch';
+import { useDebouncedTerm } from '@/hooks/search/useDebouncedTerm';
+import { useStartSearch } from '@/hooks/search/useStartSearch';
+import { getItemSubject } from '@/lib/search/searches';
 import { searchEntryParamsSchema, termSchema } from '@/schemas/search';
 
 // A deep link opens this screen with none below it.

@@ -1,4 +1,4 @@
-import { useCanSearch } from '@/hooks/useCanSearch';
+import { useCanSearch } from '@/hooks/search/useCanSearch';
 
 /** Returns whether a plan `query` can be current: online, with a working link and no error. */
 export function useIsLive(query) {

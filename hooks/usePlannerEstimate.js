@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { fetchEstimates } from '@/api/estimates';
 import { buildPlanKey } from '@/api/queryClient';
 import { useIsLive } from '@/hooks/useIsLive';
-import { hasPlanYearEnded } from '@/lib/benefitsAge';
+import { hasPlanYearEnded } from '@/lib/benefits/benefitsAge';
 import { matchesItems, selectRequestItems } from '@/lib/plannerItems';
 import { buildPlannerSnapshot } from '@/lib/snapshots';
 import { usePlannerSnapshotStore } from '@/stores/planner';

@@ -1,7 +1,7 @@
 // Every share is assembled from the fields that this module names, so a field that is added to a
 // response can never reach one. Of the member's location it names only the city, and of the
 // benefits only the estimated cost.
-import { ESTIMATE_DISCLAIMER } from '@/lib/estimateText';
+import { ESTIMATE_DISCLAIMER } from '@/lib/estimates/estimateText';
 import { formatMoney, formatPhone } from '@/lib/format';
 
 const MAX_SHARED_PROVIDER_COUNT = 5;

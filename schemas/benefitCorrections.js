@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
+import { parseMoney, parsePercent } from '@/lib/benefits/parseAmount';
 import { formatShortMoney } from '@/lib/format';
-import { parseMoney, parsePercent } from '@/lib/parseAmount';
 
 const MAX_AMOUNT = 1_000_000;
 

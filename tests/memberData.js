@@ -1,7 +1,7 @@
 // Puts a linked member, and what they saved, on the phone of a unit test.
-import { buildBookmark, buildProviderTarget } from '@/lib/bookmarkTargets';
+import { buildBookmark, buildProviderTarget } from '@/lib/bookmarks/bookmarkTargets';
+import { buildCostFromQuote } from '@/lib/estimates/providerCost';
 import { buildPlannerItem } from '@/lib/plannerItems';
-import { buildCostFromQuote } from '@/lib/providerCost';
 import { useBenefitsStore } from '@/stores/benefits';
 import { addBookmark } from '@/stores/bookmarks';
 import { useLinkStore } from '@/stores/link';

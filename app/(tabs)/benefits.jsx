@@ -1,15 +1,15 @@
 import { useState } from 'react';
 
 import { BenefitsContent } from '@/components/benefits/BenefitsContent';
-import { BenefitsSheet } from '@/components/benefits/BenefitsSheet';
 import { BenefitsPlaceholder } from '@/components/benefits/BenefitsPlaceholder';
+import { BenefitsSheet } from '@/components/benefits/BenefitsSheet';
 import { CompactPlanCard } from '@/components/link/PlanCard';
 import { LinkExpiredBanner } from '@/components/status/LinkExpiredBanner';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { Screen } from '@/components/ui/screen';
 import { TextLink } from '@/components/ui/text-link';
 import { showToast } from '@/components/ui/toast';
-import { useBenefits, useRefreshBenefits } from '@/hooks/useBenefits';
+import { useBenefits, useRefreshBenefits } from '@/hooks/benefits/useBenefits';
 import { describeFailure } from '@/lib/failureText';
 import { useLink } from '@/stores/link';
 

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ListGroupItem } from '@/components/ui/list-group';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeading } from '@/components/ui/section-heading';
-import { groupBookmarks } from '@/lib/bookmarkText';
+import { groupBookmarks } from '@/lib/bookmarks/bookmarkText';
 import { useBookmarksStore } from '@/stores/bookmarks';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 16 };

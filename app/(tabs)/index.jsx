@@ -11,9 +11,9 @@ import { KindControl } from '@/components/search/KindControl';
 import { LinkExpiredBanner } from '@/components/status/LinkExpiredBanner';
 import { OfflineBanner } from '@/components/status/OfflineBanner';
 import { Screen } from '@/components/ui/screen';
-import { useCanSearch } from '@/hooks/useCanSearch';
-import { useStartSearch } from '@/hooks/useStartSearch';
-import { getResultsHref } from '@/lib/searchRoutes';
+import { useCanSearch } from '@/hooks/search/useCanSearch';
+import { useStartSearch } from '@/hooks/search/useStartSearch';
+import { getResultsHref } from '@/lib/search/searchRoutes';
 
 // Results shows what the phone still holds of the search, or why it cannot run.
 const viewSearch = (search) => router.push(getResultsHref(search));

@@ -12,8 +12,8 @@ import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { INSURER_HELP } from '@/constants/linkHelp';
-import { useInsurers } from '@/hooks/useInsurers';
-import { getLoginHref } from '@/lib/insurerLogin';
+import { useInsurers } from '@/hooks/link/useInsurers';
+import { getLoginHref } from '@/lib/link/insurerLogin';
 import { useHasPlan, useLink } from '@/stores/link';
 
 export default function LinkInsuranceScreen() {

@@ -7,7 +7,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { joinDetails } from '@/lib/format';
-import { describeMemberId } from '@/lib/memberId';
+import { describeMemberId } from '@/lib/link/memberId';
 import { useLink } from '@/stores/link';
 import { unlinkInsurance } from '@/stores/linkActions';
 

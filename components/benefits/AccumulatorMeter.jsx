@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { ProgressMeter } from '@/components/ui/progress-meter';
 import { Skeleton } from '@/components/ui/skeleton';
-import { describeProgress } from '@/lib/accumulators';
+import { describeProgress } from '@/lib/benefits/accumulators';
 
 /** Progress toward a deductible or an out-of-pocket maximum. An unknown one has an empty bar. */
 export function AccumulatorMeter({ label, accumulator }) {

@@ -6,7 +6,7 @@ import { MAX_FONT_SCALE, Text } from '@/components/ui/text';
 import { TextLink } from '@/components/ui/text-link';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useThemeColors } from '@/hooks/useThemeColors';
-import { describeSource } from '@/lib/accumulators';
+import { describeSource } from '@/lib/benefits/accumulators';
 import { cn } from '@/lib/cn';
 import { formatShortMoney } from '@/lib/format';
 

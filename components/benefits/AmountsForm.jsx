@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { ListGroup } from '@/components/ui/list-group';
 import { PageSheetBody } from '@/components/ui/page-sheet';
 import { SectionHeading } from '@/components/ui/section-heading';
-import { useCorrectionForm } from '@/hooks/useCorrectionForm';
+import { useCorrectionForm } from '@/hooks/benefits/useCorrectionForm';
 import { formatMoney } from '@/lib/format';
 import { createAmountsSchema } from '@/schemas/benefitCorrections';
 import { useLink } from '@/stores/link';

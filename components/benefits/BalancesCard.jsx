@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Separator } from '@/components/ui/separator';
 import { StaleBadge } from '@/components/ui/stale-badge';
 import { Text } from '@/components/ui/text';
-import { describeBalanceDates, explainBalances } from '@/lib/balanceText';
+import { describeBalanceDates, explainBalances } from '@/lib/benefits/balanceText';
 
 /** The deductible and the maximum of one `scope`, 'member' or 'family'. */
 export function BalancesCard({ benefits, scope, isStale, onEdit }) {

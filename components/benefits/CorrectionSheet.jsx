@@ -4,7 +4,7 @@ import { BenefitsPlaceholder } from '@/components/benefits/BenefitsPlaceholder';
 import { AlertDialog } from '@/components/ui/alert-dialog';
 import { PageSheet, PageSheetBody } from '@/components/ui/page-sheet';
 import { showToast } from '@/components/ui/toast';
-import { useBenefits, useUpdateBenefits } from '@/hooks/useBenefits';
+import { useBenefits, useUpdateBenefits } from '@/hooks/benefits/useBenefits';
 import { describeFailure } from '@/lib/failureText';
 
 /**

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { SkeletonGroup } from '@/components/ui/skeleton';
 import { StaleBadge } from '@/components/ui/stale-badge';
-import { useBenefits } from '@/hooks/useBenefits';
+import { useBenefits } from '@/hooks/benefits/useBenefits';
 
 /** The deductible that estimates use. It opens the Benefits tab, which also explains a failure. */
 export function DeductibleMeter() {

@@ -5,7 +5,7 @@ import { RuleSheet } from '@/components/benefits/RuleSheet';
 import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { describeSource } from '@/lib/accumulators';
+import { describeSource } from '@/lib/benefits/accumulators';
 
 /** A row that expands to every category's rule, each of which opens its editor. */
 export function EditableRules({ rules }) {

@@ -1,7 +1,7 @@
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { BENEFIT_CATEGORIES } from '@/constants/benefitCategories';
-import { listRuleConditions, formatRuleCost, isFree } from '@/lib/benefitRules';
+import { listRuleConditions, formatRuleCost, isFree } from '@/lib/benefits/benefitRules';
 import { cn } from '@/lib/cn';
 
 /** What one benefit category costs. With `onPress` the row is a button. */

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { TextLink } from '@/components/ui/text-link';
 import { BENEFIT_CATEGORIES } from '@/constants/benefitCategories';
-import { useCorrectionForm } from '@/hooks/useCorrectionForm';
+import { useCorrectionForm } from '@/hooks/benefits/useCorrectionForm';
 import { formatPercent, formatShortMoney } from '@/lib/format';
 import { ruleSchema } from '@/schemas/benefitCorrections';
 

@@ -5,10 +5,10 @@ import { removeFromBookmarks } from '@/components/bookmarks/bookmarkActions';
 import { DeletableRow } from '@/components/bookmarks/DeletableRow';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
-import { usePlanStatus } from '@/hooks/usePlanStatus';
-import { describeBookmark } from '@/lib/bookmarkText';
-import { getProviderHref } from '@/lib/providerRoutes';
-import { getBookmarkedResultsHref } from '@/lib/searchRoutes';
+import { usePlanStatus } from '@/hooks/bookmarks/usePlanStatus';
+import { describeBookmark } from '@/lib/bookmarks/bookmarkText';
+import { getProviderHref } from '@/lib/providers/providerRoutes';
+import { getBookmarkedResultsHref } from '@/lib/search/searchRoutes';
 
 const PLAN_WARNINGS = { other: 'From another plan', ended: 'From a past plan year' };
 

@@ -1,6 +1,6 @@
 import { UnavailableBanner } from '@/components/status/UnavailableBanner';
 import { Banner } from '@/components/ui/banner';
-import { usePlanStatus } from '@/hooks/usePlanStatus';
+import { usePlanStatus } from '@/hooks/bookmarks/usePlanStatus';
 import { formatShortDate } from '@/lib/format';
 
 const PLAN_WARNINGS = {

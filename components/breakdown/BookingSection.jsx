@@ -6,8 +6,8 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionHeading } from '@/components/ui/section-heading';
-import { getProviderHref } from '@/lib/providerRoutes';
-import { getProviderIcon } from '@/lib/providerText';
+import { getProviderHref } from '@/lib/providers/providerRoutes';
+import { getProviderIcon } from '@/lib/providers/providerText';
 
 export function BookingSection({ response }) {
 	const [isSheetOpen, setIsSheetOpen] = useState(false);

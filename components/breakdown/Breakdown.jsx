@@ -10,7 +10,7 @@ import { MissingFigureBanner } from '@/components/estimates/MissingFigureBanner'
 import { Banner } from '@/components/ui/banner';
 import { StaleBadge } from '@/components/ui/stale-badge';
 import { useIsLive } from '@/hooks/useIsLive';
-import { isExcludedFromOopMax } from '@/lib/benefitRules';
+import { isExcludedFromOopMax } from '@/lib/benefits/benefitRules';
 import { getPlanIdentity } from '@/lib/snapshots';
 
 /** The content of Cost Breakdown. The data of `query` is a QuoteResponse that has a price. */

@@ -7,8 +7,8 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { PageSheet, PageSheetBody } from '@/components/ui/page-sheet';
 import { Text } from '@/components/ui/text';
-import { useContactProvider } from '@/hooks/useContactProvider';
-import { listCallQuestions } from '@/lib/callQuestions';
+import { useContactProvider } from '@/hooks/providers/useContactProvider';
+import { listCallQuestions } from '@/lib/estimates/callQuestions';
 import { formatPhone } from '@/lib/format';
 
 export function CallSheet({ response, isOpen, onClose }) {

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useProviderParams } from '@/hooks/useProviderParams';
-import { usePriceComparison } from '@/hooks/useProviderQueries';
+import { useProviderParams } from '@/hooks/providers/useProviderParams';
+import { usePriceComparison } from '@/hooks/providers/useProviderQueries';
 import { formatDistance, formatMoney, formatShortMoney, joinDetails } from '@/lib/format';
-import { getProviderHref } from '@/lib/providerRoutes';
+import { getProviderHref } from '@/lib/providers/providerRoutes';
 
 /** Links to a nearby provider that is clearly cheaper for the current route's service, if any. */
 export function CheaperOption() {

@@ -9,7 +9,11 @@ import { Text } from '@/components/ui/text';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { cn } from '@/lib/cn';
-import { describeMemberLines, describePlanLine, getCostSegments } from '@/lib/estimateLines';
+import {
+	describeMemberLines,
+	describePlanLine,
+	getCostSegments,
+} from '@/lib/estimates/estimateLines';
 import { formatMoney } from '@/lib/format';
 import { useLink } from '@/stores/link';
 

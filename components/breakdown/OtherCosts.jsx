@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { useProviderParams } from '@/hooks/useProviderParams';
-import { describeCounterpart } from '@/lib/estimateText';
+import { useProviderParams } from '@/hooks/providers/useProviderParams';
+import { describeCounterpart } from '@/lib/estimates/estimateText';
 import { formatDate, formatMoney } from '@/lib/format';
-import { getBreakdownHref } from '@/lib/providerRoutes';
+import { getBreakdownHref } from '@/lib/providers/providerRoutes';
 
 /** The cost of the diagnostic or screening version, and the cost after the plan resets. */
 export function OtherCosts({ response: { counterpart, costAfterReset, benefits } }) {

@@ -2,8 +2,8 @@ import { Banner } from '@/components/ui/banner';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionHeading } from '@/components/ui/section-heading';
+import { describeExclusions, describePricePart } from '@/lib/estimates/priceText';
 import { formatMoney } from '@/lib/format';
-import { describeExclusions, describePricePart } from '@/lib/priceText';
 
 export function PriceParts({ service, quote }) {
 	return (

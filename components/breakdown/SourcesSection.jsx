@@ -7,9 +7,9 @@ import { SectionHeading } from '@/components/ui/section-heading';
 import { Separator } from '@/components/ui/separator';
 import { Text } from '@/components/ui/text';
 import { TextLink } from '@/components/ui/text-link';
+import { listEstimateSources } from '@/lib/estimates/priceText';
+import { buildCostFromQuote, listBenefitFigures } from '@/lib/estimates/providerCost';
 import { formatAsOf } from '@/lib/format';
-import { listEstimateSources } from '@/lib/priceText';
-import { buildCostFromQuote, listBenefitFigures } from '@/lib/providerCost';
 
 export function SourcesSection({ response }) {
 	const { quote, benefits } = response;

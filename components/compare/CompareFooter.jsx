@@ -1,6 +1,6 @@
 import { Button } from '@/components/ui/button';
-import { openComparison } from '@/hooks/useComparison';
-import { MIN_COMPARED_COUNT } from '@/lib/comparison';
+import { openComparison } from '@/hooks/search/useComparison';
+import { MIN_COMPARED_COUNT } from '@/lib/search/comparison';
 
 /** Opens Compare once enough rows of Results are selected. */
 export function CompareFooter({ comparison }) {

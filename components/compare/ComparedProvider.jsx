@@ -4,8 +4,8 @@ import { PriceLevelBadge } from '@/components/providers/PriceLevelBadge';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
-import { ESTIMATE_UNAVAILABLE, getCostHeadline } from '@/lib/estimateText';
-import { describeProvider } from '@/lib/providerText';
+import { ESTIMATE_UNAVAILABLE, getCostHeadline } from '@/lib/estimates/estimateText';
+import { describeProvider } from '@/lib/providers/providerText';
 
 /** The head of one column of Compare. */
 export function ComparedProvider({ row, hasCost, isCompact, isLowestCost, onPress }) {

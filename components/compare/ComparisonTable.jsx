@@ -4,9 +4,9 @@ import { AttributeRow } from '@/components/compare/AttributeRow';
 import { ComparedProvider } from '@/components/compare/ComparedProvider';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { useContactProvider } from '@/hooks/useContactProvider';
-import { useOpenProvider } from '@/hooks/useOpenProvider';
-import { compareAttributes, markLowestCosts } from '@/lib/comparison';
+import { useContactProvider } from '@/hooks/providers/useContactProvider';
+import { useOpenProvider } from '@/hooks/providers/useOpenProvider';
+import { compareAttributes, markLowestCosts } from '@/lib/search/comparison';
 
 const MIN_COLUMN_WIDTH = 96;
 const COMPACT_COLUMN_WIDTH = 118;

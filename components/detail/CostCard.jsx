@@ -12,10 +12,10 @@ import { Icon } from '@/components/ui/icon';
 import { SegmentedBar } from '@/components/ui/segmented-bar';
 import { Separator } from '@/components/ui/separator';
 import { Text } from '@/components/ui/text';
-import { getCostSegments } from '@/lib/estimateLines';
-import { describeMissingPrice, ESTIMATE_UNAVAILABLE } from '@/lib/estimateText';
+import { getCostSegments } from '@/lib/estimates/estimateLines';
+import { describeMissingPrice, ESTIMATE_UNAVAILABLE } from '@/lib/estimates/estimateText';
+import { isCapped, listCostFigures } from '@/lib/estimates/providerCost';
 import { joinDetails } from '@/lib/format';
-import { isCapped, listCostFigures } from '@/lib/providerCost';
 
 /** The summary of a ProviderCost. The breakdown is offered only while `isLive`. */
 export function CostCard({ cost, priceLevel, isLive, onOpenBreakdown }) {

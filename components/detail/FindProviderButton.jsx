@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/button';
-import { getSearchEntryHref } from '@/lib/searchRoutes';
+import { getSearchEntryHref } from '@/lib/search/searchRoutes';
 
 export function FindProviderButton({ size }) {
 	const openSearch = () => router.push(getSearchEntryHref());

@@ -1,6 +1,6 @@
 import { ShareSheet } from '@/components/sharing/ShareSheet';
 import { ActionTile, ActionTileRow } from '@/components/ui/action-tile';
-import { useContactProvider } from '@/hooks/useContactProvider';
+import { useContactProvider } from '@/hooks/providers/useContactProvider';
 import { useProviderShare } from '@/hooks/useShare';
 
 function Action(props) {

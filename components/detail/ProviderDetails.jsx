@@ -11,10 +11,10 @@ import { ReviewsSection } from '@/components/detail/ReviewsSection';
 import { ServicesSection } from '@/components/detail/ServicesSection';
 import { Banner } from '@/components/ui/banner';
 import { Text } from '@/components/ui/text';
-import { usePlanStatus } from '@/hooks/usePlanStatus';
-import { useProviderParams } from '@/hooks/useProviderParams';
+import { usePlanStatus } from '@/hooks/bookmarks/usePlanStatus';
+import { useProviderParams } from '@/hooks/providers/useProviderParams';
 import { formatDate } from '@/lib/format';
-import { getBreakdownHref } from '@/lib/providerRoutes';
+import { getBreakdownHref } from '@/lib/providers/providerRoutes';
 import { removeCostBenefits } from '@/lib/snapshots';
 import { useLink } from '@/stores/link';
 

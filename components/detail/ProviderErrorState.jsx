@@ -1,7 +1,7 @@
 import { FindProviderButton } from '@/components/detail/FindProviderButton';
 import { PlanErrorState } from '@/components/status/PlanErrorState';
 import { EmptyState } from '@/components/ui/empty-state';
-import { hasLeftNetwork } from '@/hooks/useProviderQueries';
+import { hasLeftNetwork } from '@/hooks/providers/useProviderQueries';
 
 /** The failed `query` of a provider, who may have left the network. */
 export function ProviderErrorState({ query, subject }) {

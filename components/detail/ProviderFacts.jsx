@@ -1,7 +1,7 @@
 import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { listProviderFacts } from '@/lib/providerText';
+import { listProviderFacts } from '@/lib/providers/providerText';
 
 export function ProviderFacts({ provider }) {
 	const facts = listProviderFacts(provider);

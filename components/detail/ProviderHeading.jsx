@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Rating } from '@/components/providers/Rating';
 import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
-import { describeProvider } from '@/lib/providerText';
+import { describeProvider } from '@/lib/providers/providerText';
 
 export function ProviderHeading({ provider, isInNetwork }) {
 	return (

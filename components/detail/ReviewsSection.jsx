@@ -6,7 +6,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { ListSkeleton } from '@/components/ui/skeleton';
-import { useReviews } from '@/hooks/useProviderQueries';
+import { useReviews } from '@/hooks/providers/useProviderQueries';
 
 export function ReviewsSection({ providerId }) {
 	const query = useReviews(providerId);

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import { useProviderParams } from '@/hooks/useProviderParams';
-import { getCostHeadline, listCostCaveats } from '@/lib/estimateText';
-import { getBreakdownHref } from '@/lib/providerRoutes';
+import { useProviderParams } from '@/hooks/providers/useProviderParams';
+import { getCostHeadline, listCostCaveats } from '@/lib/estimates/estimateText';
+import { getBreakdownHref } from '@/lib/providers/providerRoutes';
 
 /** A QuotedService of the current route's provider, which opens its breakdown. */
 export function ServiceRow({ quotedService, subtitle }) {

@@ -8,11 +8,11 @@ import { SectionHeading } from '@/components/ui/section-heading';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { StaleBadge } from '@/components/ui/stale-badge';
 import { TextLink } from '@/components/ui/text-link';
-import { useBenefits } from '@/hooks/useBenefits';
-import { useProviderParams } from '@/hooks/useProviderParams';
-import { useProviderServices } from '@/hooks/useProviderQueries';
+import { useBenefits } from '@/hooks/benefits/useBenefits';
+import { useProviderParams } from '@/hooks/providers/useProviderParams';
+import { useProviderServices } from '@/hooks/providers/useProviderQueries';
 import { formatNumber } from '@/lib/format';
-import { getServicesHref } from '@/lib/providerRoutes';
+import { getServicesHref } from '@/lib/providers/providerRoutes';
 
 const PREVIEW_COUNT = 3;
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { cn } from '@/lib/cn';
-import { describeConditions } from '@/lib/estimateText';
+import { describeConditions } from '@/lib/estimates/estimateText';
 import { formatMoney } from '@/lib/format';
 
 /** Shows both amounts, each with its condition, for every alternative of `estimate`. */

@@ -1,6 +1,6 @@
 import { StaleBadge } from '@/components/ui/stale-badge';
 import { Text } from '@/components/ui/text';
-import { ESTIMATE_DISCLAIMER } from '@/lib/estimateText';
+import { ESTIMATE_DISCLAIMER } from '@/lib/estimates/estimateText';
 import { formatAsOf } from '@/lib/format';
 
 export function EstimateFootnote({ asOf, isStale }) {

@@ -1,6 +1,6 @@
 import { CheckBenefitsButton } from '@/components/estimates/CheckBenefitsButton';
 import { Banner } from '@/components/ui/banner';
-import { describeMissingFigure } from '@/lib/estimateText';
+import { describeMissingFigure } from '@/lib/estimates/estimateText';
 
 /** Asks for a quote's `missingFigure`. A missing rule opens the editor of `benefitCategory`. */
 export function MissingFigureBanner({ missingFigure, benefitCategory }) {

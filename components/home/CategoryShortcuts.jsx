@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { ActionTile, ActionTileRow } from '@/components/ui/action-tile';
 import { SERVICE_CATEGORIES } from '@/constants/search';
-import { getSearchEntryHref } from '@/lib/searchRoutes';
+import { getSearchEntryHref } from '@/lib/search/searchRoutes';
 
 const SHORTCUT_CATEGORIES = ['imaging', 'lab', 'visit', 'preventive'];
 

@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { SEARCH_KINDS } from '@/constants/search';
 import { cn } from '@/lib/cn';
-import { getSearchEntryHref } from '@/lib/searchRoutes';
+import { getSearchEntryHref } from '@/lib/search/searchRoutes';
 
 /** Looks like the search field, and opens the screen that has it. */
 export function SearchButton({ kind, disabled }) {

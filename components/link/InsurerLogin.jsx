@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { useAdapters } from '@/context/AdaptersContext';
-import { useInsurerLogin } from '@/hooks/useInsurerLogin';
+import { useInsurerLogin } from '@/hooks/link/useInsurerLogin';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
 /** One login attempt: the insurer's own page, then the wait for the plan, or the failure. */

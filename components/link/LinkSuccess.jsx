@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/screen';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
-import { useBenefits, useUpdateBenefits } from '@/hooks/useBenefits';
+import { useBenefits, useUpdateBenefits } from '@/hooks/benefits/useBenefits';
 import { describeFailure } from '@/lib/failureText';
 
 /** Confirms the linked plan and asks whom it covers, which insurers do not report. */

@@ -4,7 +4,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
 import { joinDetails } from '@/lib/format';
-import { describeMemberId, maskMemberId } from '@/lib/memberId';
+import { describeMemberId, maskMemberId } from '@/lib/link/memberId';
 
 function CardText({ className, ...props }) {
 	return <Text className={cn('text-primary-foreground', className)} {...props} />;

@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { PLAN_HELP } from '@/constants/linkHelp';
-import { useInsurerPlans } from '@/hooks/useInsurers';
+import { useInsurerPlans } from '@/hooks/link/useInsurers';
 import { describeFailure } from '@/lib/failureText';
 import { formatShortMoney, joinDetails } from '@/lib/format';
 import { saveLink } from '@/stores/linkActions';

@@ -6,7 +6,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useAdapters } from '@/context/AdaptersContext';
-import { useCurrentPlace } from '@/hooks/useCurrentPlace';
+import { useCurrentPlace } from '@/hooks/search/useCurrentPlace';
 import { cn } from '@/lib/cn';
 
 const DENIED_HINT = 'Location access is off. Type a place below, or tap above to allow access.';

@@ -1,8 +1,8 @@
 import { LocationSheet } from '@/components/location/LocationSheet';
 import { Chip } from '@/components/ui/chip';
-import { useCurrentPlace } from '@/hooks/useCurrentPlace';
-import { CURRENT_LOCATION_LABEL, isTypedPlace } from '@/lib/currentPlace';
+import { useCurrentPlace } from '@/hooks/search/useCurrentPlace';
 import { joinDetails } from '@/lib/format';
+import { CURRENT_LOCATION_LABEL, isTypedPlace } from '@/lib/search/currentPlace';
 
 function getChipContent(place, permission) {
 	if (isTypedPlace(place)) {

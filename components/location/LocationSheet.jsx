@@ -8,8 +8,8 @@ import { SectionHeading } from '@/components/ui/section-heading';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { TextField } from '@/components/ui/text-field';
 import { RADII_MILES } from '@/constants/search';
-import { usePlaces } from '@/hooks/usePlaces';
-import { isTypedPlace } from '@/lib/currentPlace';
+import { usePlaces } from '@/hooks/search/usePlaces';
+import { isTypedPlace } from '@/lib/search/currentPlace';
 
 const MAX_PLACE_LENGTH = 200;
 const RADIUS_OPTIONS = RADII_MILES.map((radius) => ({ value: radius, label: `${radius} mi` }));

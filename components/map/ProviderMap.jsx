@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { useAdapters } from '@/context/AdaptersContext';
-import { getRegion } from '@/lib/mapRegion';
+import { getRegion } from '@/lib/map/mapRegion';
 
 /** A static map with one pin at the provider's location. */
 export function ProviderMap({ provider }) {

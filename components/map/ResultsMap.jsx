@@ -10,8 +10,8 @@ import { showToast } from '@/components/ui/toast';
 import { PIN_SHADOW } from '@/constants/shadows';
 import { useAdapters } from '@/context/AdaptersContext';
 import { formatNumber, joinDetails } from '@/lib/format';
-import { buildPins, selectLabelledPins } from '@/lib/mapPins';
-import { getRegion } from '@/lib/mapRegion';
+import { buildPins, selectLabelledPins } from '@/lib/map/mapPins';
+import { getRegion } from '@/lib/map/mapRegion';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const CARD_AREA_HEIGHT = 150;

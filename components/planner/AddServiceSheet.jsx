@@ -8,8 +8,8 @@ import { ListRow } from '@/components/ui/list-row';
 import { PageSheet, PageSheetBody } from '@/components/ui/page-sheet';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { getItemKey, listPlannedProviders, listUnplannedItems } from '@/lib/plannerItems';
-import { getServicesHref } from '@/lib/providerRoutes';
-import { getSearchEntryHref } from '@/lib/searchRoutes';
+import { getServicesHref } from '@/lib/providers/providerRoutes';
+import { getSearchEntryHref } from '@/lib/search/searchRoutes';
 import { useBookmarksStore } from '@/stores/bookmarks';
 
 /** The ways to add to `items`: a search, another service at a planned provider, or a bookmark. */

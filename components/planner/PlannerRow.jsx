@@ -5,10 +5,10 @@ import { removeFromPlanner } from '@/components/planner/plannerActions';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { TONES } from '@/components/ui/tones';
-import { PREVENTIVE_CAVEAT } from '@/lib/estimateText';
+import { PREVENTIVE_CAVEAT } from '@/lib/estimates/estimateText';
 import { formatMoney } from '@/lib/format';
 import { listItemNotes } from '@/lib/plannerItems';
-import { getBreakdownHref } from '@/lib/providerRoutes';
+import { getBreakdownHref } from '@/lib/providers/providerRoutes';
 
 /** A planner item, with its PlannerItemEstimate when there is one. */
 export function PlannerRow({ item, index, itemEstimate }) {

@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListGroup } from '@/components/ui/list-group';
 import { SectionHeading } from '@/components/ui/section-heading';
-import { getItemSubject, getNextRadius } from '@/lib/searches';
-import { getSearchEntryHref } from '@/lib/searchRoutes';
+import { getItemSubject, getNextRadius } from '@/lib/search/searches';
+import { getSearchEntryHref } from '@/lib/search/searchRoutes';
 
 const OUT_OF_NETWORK_NOTE = 'This provider may be out of network.';
 

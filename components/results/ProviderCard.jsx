@@ -12,9 +12,9 @@ import {
 	describeConditions,
 	ESTIMATE_UNAVAILABLE,
 	getCostHeadline,
-} from '@/lib/estimateText';
+} from '@/lib/estimates/estimateText';
 import { formatDistance, formatMoney } from '@/lib/format';
-import { describeProvider } from '@/lib/providerText';
+import { describeProvider } from '@/lib/providers/providerText';
 
 /** One ProviderRow. It is a checkbox when `isChecked` is given, and a button otherwise. */
 export function ProviderCard({ row, hasCost, isChecked, onPress }) {

@@ -9,9 +9,14 @@ import { ResultsToolbar } from '@/components/results/ResultsToolbar';
 import { openResults } from '@/components/search/openResults';
 import { Screen } from '@/components/ui/screen';
 import { NO_FILTERS } from '@/constants/filters';
-import { useCompareSelection } from '@/hooks/useCompareSelection';
-import { useSearchResults } from '@/hooks/useSearchResults';
-import { buildSearch, countActiveFilters, getSearchArea, listSortOrders } from '@/lib/searches';
+import { useCompareSelection } from '@/hooks/search/useCompareSelection';
+import { useSearchResults } from '@/hooks/search/useSearchResults';
+import {
+	buildSearch,
+	countActiveFilters,
+	getSearchArea,
+	listSortOrders,
+} from '@/lib/search/searches';
 
 export function Results({
 	search,

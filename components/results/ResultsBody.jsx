@@ -7,7 +7,7 @@ import { ProviderCard } from '@/components/results/ProviderCard';
 import { ResultsList } from '@/components/results/ResultsList';
 import { ResultsSkeleton } from '@/components/results/ResultsSkeleton';
 import { PlanErrorState } from '@/components/status/PlanErrorState';
-import { useOpenProvider } from '@/hooks/useOpenProvider';
+import { useOpenProvider } from '@/hooks/providers/useOpenProvider';
 
 /** Chooses among the skeleton, the empty and failed states, the list and the map. */
 export function ResultsBody({ search, results, selection, isMapShown, ...emptyProps }) {

@@ -1,9 +1,9 @@
 import { ChoiceChips } from '@/components/ui/choice-chips';
 import { IconButton } from '@/components/ui/icon-button';
 import { StackHeader } from '@/components/ui/stack-header';
-import { useCanSearch } from '@/hooks/useCanSearch';
+import { useCanSearch } from '@/hooks/search/useCanSearch';
 import { useShareText } from '@/hooks/useShare';
-import { describeSearchArea } from '@/lib/searches';
+import { describeSearchArea } from '@/lib/search/searches';
 import { buildSearchShare } from '@/lib/shares';
 
 /** The native header, and below it a chip for each service in the same group. */

@@ -5,7 +5,7 @@ import { EstimateFootnote } from '@/components/estimates/EstimateFootnote';
 import { ResultsOverview } from '@/components/results/ResultsOverview';
 import { NextPageStatus } from '@/components/status/NextPageStatus';
 import { TextLink } from '@/components/ui/text-link';
-import { useCanSearch } from '@/hooks/useCanSearch';
+import { useCanSearch } from '@/hooks/search/useCanSearch';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { loadNextPage } from '@/lib/paging';
 

@@ -6,10 +6,10 @@ import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SORT_LABELS } from '@/constants/search';
-import { useCanSearch } from '@/hooks/useCanSearch';
+import { useCanSearch } from '@/hooks/search/useCanSearch';
 import { cn } from '@/lib/cn';
 import { joinDetails } from '@/lib/format';
-import { countActiveFilters, listSortOrders } from '@/lib/searches';
+import { countActiveFilters, listSortOrders } from '@/lib/search/searches';
 
 // On a narrower screen the four chips fit only with either their icon or their label.
 const MIN_FULL_WIDTH = 390;

@@ -8,7 +8,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { SERVICE_CATEGORIES } from '@/constants/search';
-import { useCatalogItems } from '@/hooks/useCatalog';
+import { useCatalogItems } from '@/hooks/search/useCatalog';
 
 const CATEGORY_OPTIONS = Object.entries(SERVICE_CATEGORIES).map(([value, category]) => ({
 	value,

@@ -5,8 +5,8 @@ import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { SERVICE_CATEGORIES } from '@/constants/search';
 import { joinDetails } from '@/lib/format';
-import { splitByMatch } from '@/lib/highlight';
-import { getProviderIcon } from '@/lib/providerText';
+import { getProviderIcon } from '@/lib/providers/providerText';
+import { splitByMatch } from '@/lib/search/highlight';
 
 function getItemIcon({ category, providerType }) {
 	if (providerType) {

@@ -2,7 +2,7 @@ import { CatalogList } from '@/components/search/CatalogList';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { useSuggestions } from '@/hooks/useCatalog';
+import { useSuggestions } from '@/hooks/search/useCatalog';
 
 export function Suggestions({ kind, term, onSelect, onSubmitTerm }) {
 	const query = useSuggestions(kind, term);

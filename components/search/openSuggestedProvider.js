@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { reportFailedSave } from '@/components/status/reportFailedSave';
-import { getProviderHref } from '@/lib/providerRoutes';
+import { getProviderHref } from '@/lib/providers/providerRoutes';
 import { saveRecentProvider } from '@/stores/recentSearches';
 
 /** Saves a provider's CatalogItem as a recent search, and opens Provider Detail. */

@@ -5,7 +5,7 @@ import { MapIllustration } from '@/components/brand/MapIllustration';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { OVERLAY_SHADOW } from '@/constants/shadows';
-import { ESTIMATE_DISCLAIMER } from '@/lib/estimateText';
+import { ESTIMATE_DISCLAIMER } from '@/lib/estimates/estimateText';
 
 /** The image of an estimate. It receives only the result of selectShareFields. */
 export function ShareCard({ fields }) {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { getLoginHref } from '@/lib/insurerLogin';
+import { getLoginHref } from '@/lib/link/insurerLogin';
 import { useLink } from '@/stores/link';
 
 /** Renders nothing unless the link has expired. Relink opens the same insurer's login. */

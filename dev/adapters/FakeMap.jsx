@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { MapIllustration } from '@/components/brand/MapIllustration';
-import { getLongitudeRatio } from '@/lib/mapRegion';
+import { getLongitudeRatio } from '@/lib/map/mapRegion';
 
 const formatFraction = (fraction) => `${fraction * 100}%`;
 

@@ -1,4 +1,4 @@
-import { getResultsHref } from '@/lib/searchRoutes';
+import { getResultsHref } from '@/lib/search/searchRoutes';
 import { searchEntryParamsSchema, searchSchema, termSchema } from '@/schemas/search';
 import { buildSearch } from '@/tests/fixtures/search';
 

@@ -11,12 +11,16 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { StackHeader } from '@/components/ui/stack-header';
-import { useProviderParams } from '@/hooks/useProviderParams';
-import { hasLeftNetwork, refetchProvider, useProviderQuote } from '@/hooks/useProviderQueries';
+import { useProviderParams } from '@/hooks/providers/useProviderParams';
+import {
+	hasLeftNetwork,
+	refetchProvider,
+	useProviderQuote,
+} from '@/hooks/providers/useProviderQueries';
 import { useProviderShare } from '@/hooks/useShare';
-import { describeMissingPrice, ESTIMATE_UNAVAILABLE } from '@/lib/estimateText';
+import { describeMissingPrice, ESTIMATE_UNAVAILABLE } from '@/lib/estimates/estimateText';
 import { joinDetails } from '@/lib/format';
-import { getProviderHref } from '@/lib/providerRoutes';
+import { getProviderHref } from '@/lib/providers/providerRoutes';
 
 const TITLE = 'Cost breakdown';
 

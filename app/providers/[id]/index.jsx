@@ -2,9 +2,9 @@ import { ProviderDetails } from '@/components/detail/ProviderDetails';
 import { ProviderErrorState } from '@/components/detail/ProviderErrorState';
 import { ProviderSkeleton } from '@/components/detail/ProviderSkeleton';
 import { Screen } from '@/components/ui/screen';
-import { useProviderListing } from '@/hooks/useProviderListing';
-import { useProviderParams } from '@/hooks/useProviderParams';
-import { refetchProvider } from '@/hooks/useProviderQueries';
+import { useProviderListing } from '@/hooks/providers/useProviderListing';
+import { useProviderParams } from '@/hooks/providers/useProviderParams';
+import { refetchProvider } from '@/hooks/providers/useProviderQueries';
 
 export default function ProviderScreen() {
 	const params = useProviderParams();

@@ -9,9 +9,9 @@ import { SearchField } from '@/components/ui/search-field';
 import { StackHeader } from '@/components/ui/stack-header';
 import { StaleBadge } from '@/components/ui/stale-badge';
 import { DEBOUNCE_MS, MAX_TERM_LENGTH } from '@/constants/search';
-import { useBenefits } from '@/hooks/useBenefits';
-import { useProviderParams } from '@/hooks/useProviderParams';
-import { useProviderQuote, useProviderServices } from '@/hooks/useProviderQueries';
+import { useBenefits } from '@/hooks/benefits/useBenefits';
+import { useProviderParams } from '@/hooks/providers/useProviderParams';
+import { useProviderQuote, useProviderServices } from '@/hooks/providers/useProviderQueries';
 
 export default function ProviderServicesScreen() {
 	const { providerId } = useProviderParams();

@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 
 import BookmarksScreen from '@/app/(tabs)/bookmarks';
 import { NO_FILTERS } from '@/constants/filters';
-import { buildBookmark, buildSearchTarget } from '@/lib/bookmarkTargets';
-import * as bookmarkText from '@/lib/bookmarkText';
+import { buildBookmark, buildSearchTarget } from '@/lib/bookmarks/bookmarkTargets';
+import * as bookmarkText from '@/lib/bookmarks/bookmarkText';
 import { addBookmark, MAX_BOOKMARK_COUNT } from '@/stores/bookmarks';
 import { buildSearch } from '@/tests/fixtures/search';
 import {

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { fetchComparison, fetchQuote } from '@/api/providers';
 import BreakdownScreen from '@/app/providers/[id]/breakdown';
-import { getProviderHref } from '@/lib/providerRoutes';
+import { getProviderHref } from '@/lib/providers/providerRoutes';
 import {
 	buildEstimate,
 	buildLine,

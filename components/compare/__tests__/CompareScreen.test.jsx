@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { fetchQuote } from '@/api/providers';
 import CompareProvidersScreen from '@/app/compare';
-import { openComparison } from '@/hooks/useComparison';
+import { openComparison } from '@/hooks/search/useComparison';
 import { buildQuoteResponse, buildService } from '@/tests/fixtures/estimates';
 import { buildProviderPage, buildSearch } from '@/tests/fixtures/search';
 import { stubProviderApi, waitForRequests } from '@/tests/providerApi';

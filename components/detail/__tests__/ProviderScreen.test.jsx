@@ -16,7 +16,7 @@ import { renderWithProviders } from '@/tests/renderWithProviders';
 import { buildApiError } from '@/tests/stubApi';
 
 jest.mock('@/api/providers');
-jest.mock('@/hooks/useBenefits', () => ({ useBenefits: () => ({ isStale: false }) }));
+jest.mock('@/hooks/benefits/useBenefits', () => ({ useBenefits: () => ({ isStale: false }) }));
 jest.mock('expo-router', () => ({
 	useLocalSearchParams: () => ({ id: 'barton', service: '73721' }),
 }));

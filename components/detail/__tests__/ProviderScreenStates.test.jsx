@@ -4,7 +4,7 @@ import { renderHook, screen, userEvent } from '@testing-library/react-native';
 import { ApiError } from '@/api/ApiError';
 import { fetchQuote } from '@/api/providers';
 import ProviderScreen from '@/app/providers/[id]/index';
-import { useOpenProvider } from '@/hooks/useOpenProvider';
+import { useOpenProvider } from '@/hooks/providers/useOpenProvider';
 import { useBookmarksStore } from '@/stores/bookmarks';
 import { buildEstimate, buildQuoteResponse } from '@/tests/fixtures/estimates';
 import { buildProviderRow, buildSearch, buildSearchSummary } from '@/tests/fixtures/search';
@@ -14,7 +14,7 @@ import { createWrapper, renderWithProviders } from '@/tests/renderWithProviders'
 import { buildApiError } from '@/tests/stubApi';
 
 jest.mock('@/api/providers');
-jest.mock('@/hooks/useBenefits', () => ({ useBenefits: () => ({ isStale: false }) }));
+jest.mock('@/hooks/benefits/useBenefits', () => ({ useBenefits: () => ({ isStale: false }) }));
 jest.mock('expo-router', () => ({
 	router: { push: jest.fn() },
 	useLocalSearchParams: () => ({ id: 'barton', service: '73721' }),

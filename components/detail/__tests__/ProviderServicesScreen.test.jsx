@@ -7,7 +7,7 @@ import { renderWithProviders } from '@/tests/renderWithProviders';
 import { buildApiError } from '@/tests/stubApi';
 
 jest.mock('@/api/providers');
-jest.mock('@/hooks/useBenefits', () => ({ useBenefits: () => ({ isStale: false }) }));
+jest.mock('@/hooks/benefits/useBenefits', () => ({ useBenefits: () => ({ isStale: false }) }));
 jest.mock('expo-router', () => ({
 	Stack: { Screen: () => null },
 	useLocalSearchParams: () => ({ id: 'barton' }),

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import HomeScreen from '@/app/(tabs)/index';
-import { getProviderHref } from '@/lib/providerRoutes';
+import { getProviderHref } from '@/lib/providers/providerRoutes';
 import { saveRecentProvider, saveRecentSearch } from '@/stores/recentSearches';
 import { saveSearchArea } from '@/stores/searchArea';
 import { buildSearch } from '@/tests/fixtures/search';

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { fetchCatalog } from '@/api/catalog';
 import { fetchPlaces } from '@/api/geocode';
 import SearchScreen from '@/app/search';
-import { splitByMatch } from '@/lib/highlight';
+import { splitByMatch } from '@/lib/search/highlight';
 import { useRecentSearchesStore } from '@/stores/recentSearches';
 import { createFakeAdapters } from '@/tests/createFakeAdapters';
 import { loadLinkedMember } from '@/tests/memberData';
@@ -14,8 +14,8 @@ import { renderWithProviders } from '@/tests/renderWithProviders';
 
 jest.mock('@/api/catalog');
 jest.mock('@/api/geocode');
-jest.mock('@/lib/highlight', () => ({
-	splitByMatch: jest.fn(jest.requireActual('@/lib/highlight').splitByMatch),
+jest.mock('@/lib/search/highlight', () => ({
+	splitByMatch: jest.fn(jest.requireActual('@/lib/search/highlight').splitByMatch),
 }));
 jest.mock('expo-router', () => jest.requireActual('@/tests/routerMock'));
 
