@@ -23,7 +23,11 @@ from dev.settings import (
     build_fakes_url,
 )
 from forecost.app import create_app
-from forecost.imports.sync import sync_insurers
+from forecost.errors import SourceError
+from forecost.imports.configuration.loading import load_insurers
+from forecost.imports.reports import format_report
+from forecost.imports.runs import Outcome
+from forecost.imports.sync import sync_datasets
 
 
 def main() -> None:
@@ -47,6 +51,14 @@ def migrate_and_import(app: Flask, insurers_file: Path) -> None:
     with app.app_context():
         flask_migrate.upgrade()
         sync_insurers(insurers_file)
+
+
+def sync_insurers(insurers_file: Path) -> None:
+    """Import every dataset that changed. Afterwards, raise a SourceError if any failed."""
+    reports = sync_datasets(load_insurers(insurers_file))
+    failures = [format_report(report) for report in reports if report.outcome is Outcome.FAILED]
+    if failures:
+        raise SourceError(insurers_file, "\n".join(["some imports failed:", *failures]))
 
 
 def is_redis_available() -> bool:

@@ -2,11 +2,8 @@
 
 from collections.abc import Iterable, Iterator
 from functools import partial
-from pathlib import Path
 
-from forecost.errors import SourceError
 from forecost.geocoding.places import load_places
-from forecost.imports.configuration.loading import load_insurers
 from forecost.imports.configuration.schema import InsurerConfig, NetworkConfig
 from forecost.imports.insurer_import import (
     PLANS_DATASET,
@@ -16,16 +13,7 @@ from forecost.imports.insurer_import import (
     save_insurer,
 )
 from forecost.imports.network_import import get_dataset_name, import_network
-from forecost.imports.reports import format_report
-from forecost.imports.runs import ImportReport, Outcome, run_import
-
-
-def sync_insurers(insurers_file: Path) -> None:
-    """Import every dataset that changed. Afterwards, raise a SourceError if any failed."""
-    reports = sync_datasets(load_insurers(insurers_file))
-    failures = [format_report(report) for report in reports if report.outcome is Outcome.FAILED]
-    if failures:
-        raise SourceError(insurers_file, "\n".join(["some imports failed:", *failures]))
+from forecost.imports.runs import ImportReport, run_import
 
 
 def sync_datasets(
