@@ -1,6 +1,8 @@
 import os
+from collections import Counter
 from pathlib import Path
 
+import hypothesis
 import pytest
 
 from dev.databases import create_temporary_database
@@ -8,8 +10,31 @@ from dev.fakes.app import create_fakes_app
 from dev.http_server import serve_in_thread
 from dev.settings import build_dev_settings, build_fakes_url
 from forecost.app import create_app
+from forecost.clients.host_policy import RETRY_POLICY
 from forecost.extensions import db
+from forecost.imports.directories.plan_net import paging
+from tests.support.plans import create_insurer, create_network, create_plan
 from tests.support.sessions import sign_in
+
+pytest_plugins = ["tests.support.service_fixtures"]
+
+# Every run tries the same examples, and a busy machine fails none of them.
+hypothesis.settings.register_profile(
+    "deterministic",
+    deadline=None,
+    derandomize=True,
+    suppress_health_check=[hypothesis.HealthCheck.too_slow],
+)
+hypothesis.settings.load_profile("deterministic")
+
+# Loaded once, and never changed.
+POSTAL_TABLE_NAMES = ("city", "zip_code")
+
+
+@pytest.fixture(autouse=True)
+def _disable_retry_delays(monkeypatch):
+    monkeypatch.setattr(RETRY_POLICY, "backoff_factor", 0)
+    monkeypatch.setattr(paging, "EMPTY_PAGE_RETRY_DELAYS_SECONDS", (0, 0))
 
 
 @pytest.fixture(scope="session")
@@ -47,7 +72,7 @@ def app(shared_app):
     yield shared_app
     with shared_app.app_context():
         for table in reversed(db.metadata.sorted_tables):
-            if table.foreign_keys or table.name in ("app_user", "insurer"):
+            if table.name not in POSTAL_TABLE_NAMES:
                 db.session.execute(table.delete())
         db.session.commit()
 
@@ -76,3 +101,17 @@ def anonymous_client(app):
 def client(app):
     """The client of a new, signed-in user."""
     return sign_in(app)
+
+
+@pytest.fixture
+def network(app, fakes_url):
+    """Larkspur Health's network, with this year's standard plan."""
+    with app.app_context():
+        network = create_network(create_insurer(fakes_url))
+        create_plan(network)
+    return network
+
+
+@pytest.fixture
+def discards():
+    return Counter()

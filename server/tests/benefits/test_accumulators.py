@@ -1,5 +1,5 @@
 import pytest
-from hypothesis import given, seed
+from hypothesis import given
 from hypothesis import strategies as st
 
 from forecost.benefits.accumulators import Figure, LimitFigures, calculate_progress
@@ -79,7 +79,6 @@ def test_corrected_total_replaces_the_limit_that_applies(limit, coverage_type):
     assert get_remaining(limit, coverage_type, 1500, 1500, corrected_total=3000) == 1500
 
 
-@seed(1)
 @given(limit=limits, member_met=amounts, family_met=amounts)
 def test_coverage_type_never_changes_a_known_remainder(limit, member_met, family_met):
     unanswered, as_self, as_family = (

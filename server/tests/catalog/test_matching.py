@@ -1,5 +1,5 @@
 import pytest
-from hypothesis import given, settings, strategies
+from hypothesis import given, strategies
 
 from forecost.catalog.lookup import list_services
 from forecost.catalog.matching import (
@@ -141,6 +141,5 @@ def test_blank_filter_returns_every_service():
 
 
 @given(strategies.text(max_size=80))
-@settings(deadline=None)
 def test_any_text_gives_at_most_limit_suggestions(text):
     assert len(suggest_services(text, limit=5)) <= 5

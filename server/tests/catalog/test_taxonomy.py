@@ -9,18 +9,20 @@ from forecost.catalog.taxonomy import (
     is_eligible,
     is_hospital,
 )
+from tests.support.providers import (
+    CARDIOLOGY,
+    FAMILY_MEDICINE,
+    HOSPITAL,
+    IMAGING_CENTER,
+    PSYCHIATRY,
+    RADIOLOGIST,
+    SURGERY_CENTER,
+    URGENT_CARE,
+)
 
-CARDIOLOGIST = "207RC0000X"
-FAMILY_DOCTOR = "207Q00000X"
-HOSPITAL = "282N00000X"
-IMAGING_CENTER = "261QR0200X"
 INTERNIST = "207R00000X"
 MRI_CENTER = "261QM1200X"
-PEDIATRIC_CARDIOLOGIST = "2080P0202X"
-PSYCHIATRIST = "2084P0800X"
-RADIOLOGIST = "2085R0202X"
-SURGERY_CENTER = "261QA1903X"
-URGENT_CARE = "261QU0200X"
+PEDIATRIC_CARDIOLOGY = "2080P0202X"
 
 BRAIN_MRI = find_service("70551")
 HEAD_CT = find_service("70450")
@@ -32,17 +34,17 @@ def list_specialty_codes(*taxonomy_codes):
 
 
 def test_primary_specialty_comes_first():
-    codes = list_specialty_codes(CARDIOLOGIST, INTERNIST)
+    codes = list_specialty_codes(CARDIOLOGY, INTERNIST)
 
     assert codes == ["cardiology", "internal_medicine", "primary_care"]
 
 
 def test_longest_prefix_wins():
-    assert list_specialty_codes(PEDIATRIC_CARDIOLOGIST) == ["pediatric_cardiology"]
+    assert list_specialty_codes(PEDIATRIC_CARDIOLOGY) == ["pediatric_cardiology"]
 
 
 def test_specialty_of_two_codes_is_listed_once():
-    assert list_specialty_codes(CARDIOLOGIST, "207RI0011X") == ["cardiology"]
+    assert list_specialty_codes(CARDIOLOGY, "207RI0011X") == ["cardiology"]
 
 
 def test_unknown_taxonomy_code_has_no_specialty():
@@ -54,7 +56,7 @@ def test_imaging_facility_is_eligible_for_mri(taxonomy_code):
     assert is_eligible(BRAIN_MRI, (taxonomy_code,))
 
 
-@pytest.mark.parametrize("taxonomy_code", [PSYCHIATRIST, RADIOLOGIST])
+@pytest.mark.parametrize("taxonomy_code", [PSYCHIATRY, RADIOLOGIST])
 def test_doctor_is_not_eligible_for_mri(taxonomy_code):
     assert not is_eligible(BRAIN_MRI, (taxonomy_code,))
 
@@ -68,7 +70,7 @@ def test_secondary_taxonomy_code_makes_a_provider_eligible():
 
 
 def test_services_of_a_cardiologist_start_with_the_new_patient_visit():
-    services = [service for service in list_services() if is_eligible(service, (CARDIOLOGIST,))]
+    services = [service for service in list_services() if is_eligible(service, (CARDIOLOGY,))]
 
     assert services[0].label == "New patient visit"
 
@@ -83,10 +85,10 @@ def test_only_acute_care_hospitals_are_hospitals(taxonomy_code, expected):
 @pytest.mark.parametrize(
     ("taxonomy_codes", "expected"),
     [
-        ((FAMILY_DOCTOR,), BenefitCategory.PRIMARY_CARE),
-        ((CARDIOLOGIST, INTERNIST), BenefitCategory.SPECIALIST),
-        ((PEDIATRIC_CARDIOLOGIST,), BenefitCategory.SPECIALIST),
-        ((PSYCHIATRIST,), BenefitCategory.MENTAL_HEALTH),
+        ((FAMILY_MEDICINE,), BenefitCategory.PRIMARY_CARE),
+        ((CARDIOLOGY, INTERNIST), BenefitCategory.SPECIALIST),
+        ((PEDIATRIC_CARDIOLOGY,), BenefitCategory.SPECIALIST),
+        ((PSYCHIATRY,), BenefitCategory.MENTAL_HEALTH),
         ((URGENT_CARE,), BenefitCategory.URGENT_CARE),
     ],
 )
@@ -101,11 +103,11 @@ def test_other_service_keeps_its_own_category():
 @pytest.mark.parametrize(
     ("free_text", "expected"),
     [
-        ("CARDIOVASCULAR DISEASE", CARDIOLOGIST),
-        ("Internal Medicine - Cardiovascular Disease", CARDIOLOGIST),
-        ("Pediatrics: Cardiology", PEDIATRIC_CARDIOLOGIST),
+        ("CARDIOVASCULAR DISEASE", CARDIOLOGY),
+        ("Internal Medicine - Cardiovascular Disease", CARDIOLOGY),
+        ("Pediatrics: Cardiology", PEDIATRIC_CARDIOLOGY),
         ("Hematology (Internal Medicine) Physician", "207RH0000X"),
-        ("Family Practice", FAMILY_DOCTOR),
+        ("Family Practice", FAMILY_MEDICINE),
         ("Obstetrics & Gynecology", "207V00000X"),
         ("Surgery, Orthopaedic", "207X00000X"),
         ("Diagnostic Radiology", RADIOLOGIST),
@@ -114,7 +116,7 @@ def test_other_service_keeps_its_own_category():
         ("Acute Care Hospital", HOSPITAL),
         ("Ambulatory Surgical Center", SURGERY_CENTER),
         ("Urgent Care Center", URGENT_CARE),
-        ("207rc0000x", CARDIOLOGIST),
+        ("207rc0000x", CARDIOLOGY),
     ],
 )
 def test_directory_text_maps_to_a_taxonomy_code(free_text, expected):

@@ -7,16 +7,10 @@ from werkzeug import Response
 from werkzeug.utils import redirect
 
 from forecost.clients.downloads import USER_AGENT, Downloader, UrlNotAllowedError
-from forecost.clients.host_policy import RETRY_POLICY
 from forecost.errors import SourceError
 from tests.support.downloads import build_downloader
 
 CREDENTIALS = HTTPBasicAuth("forecost", "secret")
-
-
-@pytest.fixture(autouse=True)
-def _disable_retry_delay(monkeypatch):
-    monkeypatch.setattr(RETRY_POLICY, "backoff_factor", 0)
 
 
 @pytest.fixture

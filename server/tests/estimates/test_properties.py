@@ -9,8 +9,6 @@ from tests.support.plans import build_rule
 from tests.support.providers import build_price
 from tests.support.quotes import build_procedure_price, quote_price
 
-SEEDED = settings(derandomize=True, max_examples=300, deadline=None)
-
 amounts = st.decimals(0, 20000, places=2)
 copays, percentages = st.decimals(0, 1000, places=2), st.decimals(0, 100, places=2)
 covered_rules = st.builds(build_rule, copays, percentages, st.booleans())
@@ -27,7 +25,7 @@ def build_member_plan_strategy(rule_strategy):
 member_plans = build_member_plan_strategy(rules)
 
 
-@SEEDED
+@settings(max_examples=300)
 @given(prices, member_plans)
 def test_cost_is_between_zero_and_the_price(price, member_plan):
     quote, estimate = quote_price(price, member_plan)
@@ -35,7 +33,7 @@ def test_cost_is_between_zero_and_the_price(price, member_plan):
     assert 0 <= estimate.your_cost <= quote.average_price
 
 
-@SEEDED
+@settings(max_examples=300)
 @given(prices, member_plans)
 def test_member_and_plan_together_pay_the_price(price, member_plan):
     quote, estimate = quote_price(price, member_plan)
@@ -43,7 +41,7 @@ def test_member_and_plan_together_pay_the_price(price, member_plan):
     assert estimate.your_cost + estimate.plan_pays == quote.average_price
 
 
-@SEEDED
+@settings(max_examples=300)
 @given(prices, member_plans)
 def test_lines_add_up_to_the_cost(price, member_plan):
     _, estimate = quote_price(price, member_plan)
@@ -51,7 +49,7 @@ def test_lines_add_up_to_the_cost(price, member_plan):
     assert sum(line.amount for line in estimate.lines) == estimate.your_cost
 
 
-@SEEDED
+@settings(max_examples=300)
 @given(amounts, amounts, rules, st.builds(build_balances, amounts, st.none() | amounts))
 def test_cost_never_falls_as_the_price_rises(price, increase, rule, balances):
     lower_share = calculate_cost_share(price, rule, balances)
@@ -60,7 +58,7 @@ def test_cost_never_falls_as_the_price_rises(price, increase, rule, balances):
     assert lower_share.your_cost <= higher_share.your_cost
 
 
-@SEEDED
+@settings(max_examples=300)
 @given(st.lists(prices, max_size=10), build_member_plan_strategy(covered_rules))
 def test_covered_sequence_never_passes_the_maximum(visit_prices, member_plan):
     sequence = VisitSequence(member_plan, member_plan.balances)

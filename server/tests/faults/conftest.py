@@ -4,7 +4,6 @@ from threading import Event
 import pytest
 
 from tests.support.accounts import start_export
-from tests.support.service_fixtures import *  # noqa: F403
 from tests.support.sessions import sign_in
 
 

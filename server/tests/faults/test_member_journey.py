@@ -18,7 +18,7 @@ def link_and_estimate(client):
 
 
 @pytest.mark.parametrize("setting", ["redis_url", "smtp_port", "s3_endpoint_url", "geocoder_url"])
-def test_member_gets_an_estimate_without_a_service(build_app, network, unavailable_port, setting):
+def test_member_gets_an_estimate_without_a_service(build_app, facility, unavailable_port, setting):
     addresses = {
         "redis_url": f"redis://127.0.0.1:{unavailable_port}",
         "smtp_port": unavailable_port,
@@ -30,11 +30,11 @@ def test_member_gets_an_estimate_without_a_service(build_app, network, unavailab
     assert link_and_estimate(sign_in(app)) == "680.00"
 
 
-def test_member_gets_an_estimate_without_a_worker(app, network):
+def test_member_gets_an_estimate_without_a_worker(app, facility):
     assert link_and_estimate(sign_in(app)) == "680.00"
 
 
-def test_member_gets_an_estimate_while_the_worker_hangs(app, network, hanging_export_subject):
+def test_member_gets_an_estimate_while_the_worker_hangs(app, facility, hanging_export_subject):
     assert link_and_estimate(sign_in(app, hanging_export_subject)) == "680.00"
 
 

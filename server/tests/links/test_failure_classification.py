@@ -54,14 +54,14 @@ def test_failed_refresh_keeps_the_link(client, insurer, refresh_reply):
         pytest.param(("", 302, {"Location": "Coverage"}), id="redirect"),
         pytest.param("<html></html>", id="not JSON"),
         pytest.param(build_outcome("fatal"), id="OperationOutcome with 200"),
-        pytest.param(build_bundle([build_outcome("fatal")]), id="fatal issue alone"),
-        pytest.param(build_bundle([build_outcome("error")]), id="error issue alone"),
-        pytest.param(build_bundle([build_claim(), build_outcome("fatal")]), id="fatal issue"),
+        pytest.param(build_bundle(build_outcome("fatal")), id="fatal issue alone"),
+        pytest.param(build_bundle(build_outcome("error")), id="error issue alone"),
+        pytest.param(build_bundle(build_claim(), build_outcome("fatal")), id="fatal issue"),
         pytest.param(
-            build_bundle([build_claim(), build_outcome("error", "timeout")]), id="timeout issue"
+            build_bundle(build_claim(), build_outcome("error", "timeout")), id="timeout issue"
         ),
-        pytest.param(build_bundle([build_claim(deductible="n/a")]), id="invalid amount"),
-        pytest.param(build_bundle([build_claim(service_date="9" * 20)]), id="invalid date"),
+        pytest.param(build_bundle(build_claim(deductible="n/a")), id="invalid amount"),
+        pytest.param(build_bundle(build_claim(service_date="9" * 20)), id="invalid date"),
     ],
 )
 def test_outage_serves_the_cached_figures(client, insurer, claims_reply):

@@ -97,7 +97,7 @@ def test_blank_grant_expiry_is_unknown(client, insurer):
 
 def test_unsupported_coverage_search_falls_back_to_the_claims(client, insurer):
     insurer.set_replies("Coverage", ("", 400))
-    insurer.set_replies("ExplanationOfBenefit", build_bundle([build_claim(), build_coverage()]))
+    insurer.set_replies("ExplanationOfBenefit", build_bundle(build_claim(), build_coverage()))
 
     assert insurer.link_member(client).json["memberIdLast4"] == "7890"
 

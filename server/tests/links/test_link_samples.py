@@ -87,7 +87,7 @@ def test_medicare_refresh_reply_decides_the_link_status(
     client, insurer, load_sample, sample_name, http_status, expected_link_status
 ):
     insurer.link_member(client)
-    insurer.set_replies("Coverage", ("", 401), build_bundle([build_coverage()]))
+    insurer.set_replies("Coverage", ("", 401), build_bundle(build_coverage()))
     insurer.set_replies("token", (load_sample(sample_name), http_status))
 
     client.get("/benefits")

@@ -9,7 +9,7 @@ from tests.support.links import link_member
 from tests.support.scripted_insurer import build_token_reply
 
 UNAUTHORIZED = ("", 401)
-COVERAGE_BUNDLE = build_bundle([build_coverage()])
+COVERAGE_BUNDLE = build_bundle(build_coverage())
 
 
 def get_sent_refresh_tokens(insurer):

@@ -6,7 +6,6 @@ from redis import Redis
 
 from dev.http_server import serve_in_thread
 from forecost.notifications.events import Event, publish_event
-from forecost.task_queue import REDIS_TIMEOUT_OPTIONS
 from tests.support.accounts import get_session_token, get_user_id
 from tests.support.links import link_member
 from tests.support.sessions import sign_in
@@ -17,10 +16,11 @@ from tests.support.sockets import (
     SocketClient,
     build_event_packet,
 )
+from tests.support.waiting import wait_until
 
 
 @pytest.fixture
-def api_app(build_app):
+def api_app(build_app, require_redis):
     return build_app()
 
 
@@ -40,10 +40,8 @@ def open_socket(build_app, require_redis):
 
 def wait_for_subscriber(settings):
     """A process subscribes in the background, when its first socket connects."""
-    redis, deadline = Redis.from_url(settings.redis_url), time.monotonic() + 10
-    while not redis.pubsub_channels(f"{settings.redis_prefix}:sockets"):
-        assert time.monotonic() < deadline
-        time.sleep(0.01)
+    with Redis.from_url(settings.redis_url) as redis:
+        wait_until(lambda: redis.pubsub_channels(f"{settings.redis_prefix}:sockets"))
 
 
 def build_auth(client):
@@ -119,9 +117,10 @@ def test_account_deletion_disconnects_every_socket_of_the_user(api_app, open_soc
     assert [socket.receive_packet() for socket in sockets] == [DISCONNECT_PACKET] * 2
 
 
-def test_idle_subscriber_does_not_time_out(api_app, open_socket, caplog):
+@pytest.mark.parametrize("redis_timeout_seconds", [1])
+def test_idle_subscriber_does_not_time_out(api_app, open_socket, caplog, redis_timeout_seconds):
     open_socket(build_auth(sign_in(api_app)))
 
-    time.sleep(3 * REDIS_TIMEOUT_OPTIONS["socket_timeout"])
+    time.sleep(3 * redis_timeout_seconds)
 
     assert "Cannot receive from redis" not in caplog.text

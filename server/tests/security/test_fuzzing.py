@@ -61,13 +61,7 @@ def test_responses_conform_to_the_openapi_file(app, client, method, path):
     invalid_cases = operation.as_strategy(GenerationMode.NEGATIVE)
     headers = {"Authorization": f"Bearer {get_session_token(client)}"}
 
-    @hypothesis.seed(1)
-    @hypothesis.settings(
-        max_examples=30,
-        database=None,
-        deadline=None,
-        suppress_health_check=list(hypothesis.HealthCheck),
-    )
+    @hypothesis.settings(max_examples=30, suppress_health_check=list(hypothesis.HealthCheck))
     @hypothesis.given(valid_cases.map(target_existing_data) | valid_cases | invalid_cases)
     def send_request(case):
         case.call_and_validate(app=app, headers=headers, checks=CHECKS)

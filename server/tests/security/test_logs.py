@@ -18,7 +18,7 @@ SENSITIVE_MESSAGE = "member LH884404821"
 
 
 @pytest.fixture
-def failed_response(build_app, network, monkeypatch):
+def failed_response(build_app, facility, monkeypatch):
     """The response of a request that raised an unexpected exception."""
     monkeypatch.setattr(routes, "get_member_plan", Mock(side_effect=KeyError(SENSITIVE_MESSAGE)))
     return sign_in(build_app()).get(f"/providers/{PROVIDER_ID}/quote?service={KNEE_MRI}")
@@ -59,7 +59,7 @@ def test_log_of_a_failed_task_has_the_exception_type_without_its_message(
     assert SENSITIVE_MESSAGE not in caplog.text
 
 
-def test_log_of_a_search_during_an_insurer_outage_has_no_member_data(client, network, caplog):
+def test_log_of_a_search_during_an_insurer_outage_has_no_member_data(client, facility, caplog):
     caplog.set_level(logging.INFO)
     login = link_member(client, "outage")
 

@@ -2,15 +2,12 @@
 
 import json
 
+from tests.support.fhir import build_concept
 from tests.support.providers import AUSTIN, CARDIOLOGY, IMAGING_CENTER
 from tests.support.rates import NPI
 
 NETWORK_ID = "larkspur-ppo"
 PLAN_NET_URL = "http://hl7.org/fhir/us/davinci-pdex-plan-net/StructureDefinition"
-
-
-def build_concept(code):
-    return {"coding": [{"code": code}]}
 
 
 def build_network_extension(reference=f"Organization/{NETWORK_ID}"):
@@ -82,14 +79,6 @@ def build_doctor_directory():
 def build_facility_directory(*npis):
     """Return the resources that list each of `npis` as an imaging center in Austin."""
     return [*map(build_affiliation, npis), *map(build_organization, npis), build_location()]
-
-
-def build_page(*resources, next_url=None):
-    return {
-        "resourceType": "Bundle",
-        "link": [{"relation": "next", "url": next_url}] if next_url else [],
-        "entry": [{"resource": resource} for resource in resources],
-    }
 
 
 def build_office(**overrides):

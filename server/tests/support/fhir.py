@@ -59,7 +59,7 @@ def build_outcome(severity, code="processing"):
     return {"resourceType": "OperationOutcome", "issue": [issue]}
 
 
-def build_bundle(resources, next_url=None):
+def build_bundle(*resources, next_url=None):
     return {
         "resourceType": "Bundle",
         "link": [{"relation": "next", "url": next_url}] if next_url else [],
@@ -72,5 +72,5 @@ def load_sample_resources(path, model):
     content = path.read_bytes()
     texts = gzip.decompress(content).splitlines() if path.suffix == ".gz" else [content]
     documents = [json.loads(text) for text in texts]
-    bundle = documents[0] if documents[0]["resourceType"] == "Bundle" else build_bundle(documents)
+    bundle = documents[0] if documents[0]["resourceType"] == "Bundle" else build_bundle(*documents)
     return Bundle.model_validate(bundle).parse_resources(model)

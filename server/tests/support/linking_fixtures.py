@@ -9,7 +9,7 @@ from sqlalchemy import update
 from dev.http_server import serve_in_thread
 from forecost.extensions import db
 from forecost.plans.models import Insurer
-from tests.support.plans import create_insurer, create_network, create_plan
+from tests.support.plans import create_plan
 from tests.support.scripted_insurer import ScriptedInsurer
 from tests.support.sessions import sign_in
 
@@ -19,15 +19,6 @@ def client(app, network, time_machine):
     """A user who signs in on June 15, so that `time_machine.shift` stays within the plan year."""
     time_machine.move_to(datetime(datetime.now(UTC).year, 6, 15, 12, tzinfo=UTC))
     return sign_in(app)
-
-
-@pytest.fixture
-def network(app, fakes_url):
-    """Larkspur Health's network, with this year's standard plan."""
-    with app.app_context():
-        network = create_network(create_insurer(fakes_url))
-        create_plan(network)
-    return network
 
 
 @pytest.fixture

@@ -38,8 +38,8 @@ class ScriptedInsurer:
             ],
             "token": [build_token_reply(1), build_token_reply(2), build_token_reply(3)],
             "revoke": [{}],
-            "Coverage": [build_bundle([build_coverage()])],
-            "ExplanationOfBenefit": [build_bundle([])],
+            "Coverage": [build_bundle(build_coverage())],
+            "ExplanationOfBenefit": [build_bundle()],
         }
 
     def set_replies(self, path, *replies):
@@ -47,10 +47,10 @@ class ScriptedInsurer:
         self._replies[path] = list(replies)
 
     def set_coverages(self, *coverages):
-        self.set_replies("Coverage", build_bundle(coverages))
+        self.set_replies("Coverage", build_bundle(*coverages))
 
     def set_claims(self, *claims):
-        self.set_replies("ExplanationOfBenefit", build_bundle(claims))
+        self.set_replies("ExplanationOfBenefit", build_bundle(*claims))
 
     def get_requests(self, path):
         """Return each request's query and form parameters, with its "authorization" header."""

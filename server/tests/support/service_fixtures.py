@@ -11,27 +11,25 @@ from dev.http_server import find_free_port, serve_in_thread
 from dev.prepare import is_redis_available
 from forecost.app import create_app
 from forecost.extensions import db
+from forecost.task_queue import REDIS_TIMEOUT_OPTIONS
 from tests.support.links import link_member
-from tests.support.plans import create_insurer, create_network, create_plan
 from tests.support.providers import build_entry, build_price, create_reviews, load_network
 from tests.support.search import KNEE_MRI
 from tests.support.task_queue import TaskQueue
 
 
 @pytest.fixture
-def network(app, fakes_url):
-    """Larkspur's network, whose one facility has reviews and charges $1,200 for a knee MRI."""
+def facility(app, network):
+    """The network's one provider, which has reviews and charges $1,200 for a knee MRI."""
     facility = build_entry()
     with app.app_context():
-        network = create_network(create_insurer(fakes_url))
-        create_plan(network)
         create_reviews(network.insurer_id, facility.npi, [5, 4])
         load_network(network, [facility], {(facility.npi, KNEE_MRI): build_price(1200)})
-    return network
+    return facility
 
 
 @pytest.fixture
-def login(client, network):
+def login(client, facility):
     """Links `client` as the standard member, with cached benefits and one correction."""
     login = link_member(client)
     client.patch("/benefits", json={"coverageType": "self"})
@@ -58,9 +56,17 @@ def build_app(app, settings):
 
 
 @pytest.fixture
-def require_redis():
+def redis_timeout_seconds():
+    """A busy machine can exceed the production timeout, which drops a task or an event."""
+    return 30
+
+
+@pytest.fixture
+def require_redis(redis_timeout_seconds, monkeypatch):
     if not is_redis_available():
         pytest.skip("Redis is unavailable at REDIS_URL")
+    for option in REDIS_TIMEOUT_OPTIONS:
+        monkeypatch.setitem(REDIS_TIMEOUT_OPTIONS, option, redis_timeout_seconds)
 
 
 @pytest.fixture

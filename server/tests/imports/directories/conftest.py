@@ -1,15 +1,9 @@
-from collections import Counter
-
 import pytest
-from sqlalchemy import delete
 
-from forecost.clients.host_policy import RETRY_POLICY
-from forecost.extensions import db
 from forecost.geocoding.places import load_places
 from forecost.imports.configuration.loading import load_insurers
 from forecost.imports.directories.reading import create_read_context, read_directory
 from forecost.imports.downloaders import create_downloader
-from forecost.imports.models import GeocodedAddress
 from tests.support.directories import build_doctor_directory, format_ndjson
 from tests.support.insurers_file import (
     build_directory_table,
@@ -20,16 +14,9 @@ from tests.support.insurers_file import (
 
 
 @pytest.fixture
-def discards():
-    return Counter()
-
-
-@pytest.fixture
-def read_entries(app_context, settings, tmp_path, discards, monkeypatch):
+def read_entries(app_context, settings, tmp_path, discards):
     """Reads the directory that the given keys configure. No geocoder is configured."""
     settings.geocoder_url = None
-    monkeypatch.setattr(RETRY_POLICY, "backoff_factor", 0)
-    db.session.execute(delete(GeocodedAddress))
     load_places()
 
     def read(**directory_keys):

@@ -6,7 +6,6 @@ from forecost.providers.records import Gender, ProviderType
 from tests.support.directories import (
     NETWORK_ID,
     build_affiliation,
-    build_concept,
     build_facility_directory,
     build_location,
     build_network_extension,
@@ -16,6 +15,7 @@ from tests.support.directories import (
     build_role,
     build_service,
 )
+from tests.support.fhir import build_concept
 from tests.support.providers import CARDIOLOGY, HOSPITAL, IMAGING_CENTER, build_entry
 from tests.support.rates import NPI
 

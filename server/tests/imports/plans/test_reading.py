@@ -1,5 +1,3 @@
-from collections import Counter
-
 import pytest
 
 from forecost.errors import SourceError
@@ -7,11 +5,6 @@ from forecost.imports.plans.reading import read_plans
 from forecost.plans.terms import NO_CHARGE, NOT_COVERED, FirstVisits
 from tests.support.plan_files import PLAN_ID, PRIMARY_CARE, write_plan_files
 from tests.support.plans import build_rule
-
-
-@pytest.fixture
-def discards():
-    return Counter()
 
 
 @pytest.fixture

@@ -1,6 +1,5 @@
 import pytest
 
-from forecost.clients.host_policy import RETRY_POLICY
 from tests.support.providers import IMAGING_CENTER
 from tests.support.rates import (
     BRAIN_MRI,
@@ -11,11 +10,6 @@ from tests.support.rates import (
     build_rate_file,
     write_json,
 )
-
-
-@pytest.fixture(autouse=True)
-def _disable_retry_delay(monkeypatch):
-    monkeypatch.setattr(RETRY_POLICY, "backoff_factor", 0)
 
 
 @pytest.fixture

@@ -1,13 +1,11 @@
 import pytest
 
-from tests.support.providers import FAMILY_MEDICINE, HOSPITAL
+from tests.support.providers import FAMILY_MEDICINE, HOSPITAL, LABORATORY, URGENT_CARE
 from tests.support.rates import (
     BLOOD_COUNT,
     CHEST_XRAY,
-    LABORATORY,
     OFFICE_VISIT,
     PHYSICAL_THERAPY,
-    URGENT_CARE,
     build_facility_fee,
     build_fee,
 )

@@ -1,16 +1,20 @@
 import pytest
 
 from forecost.catalog.lookup import find_service
-from tests.support.providers import FAMILY_MEDICINE, IMAGING_CENTER, ORTHOPEDICS
+from tests.support.providers import (
+    FAMILY_MEDICINE,
+    IMAGING_CENTER,
+    LABORATORY,
+    ORTHOPEDICS,
+    PHYSICAL_THERAPIST,
+)
 from tests.support.rates import (
     BLOOD_COUNT,
     BRAIN_MRI,
     CHEST_XRAY,
     JOINT_INJECTION,
-    LABORATORY,
     NPI,
     OFFICE_VISIT,
-    PHYSICAL_THERAPIST,
     PHYSICAL_THERAPY,
     SECOND_NPI,
     build_fee,

@@ -3,12 +3,9 @@ import statistics
 import pytest
 from hypothesis import HealthCheck, given, settings, strategies
 
-from tests.support.providers import HOSPITAL, IMAGING_CENTER
+from tests.support.providers import HOSPITAL, IMAGING_CENTER, LABORATORY, PSYCHIATRY, RADIOLOGIST
 from tests.support.rates import (
-    LABORATORY,
     NPI,
-    PSYCHIATRY,
-    RADIOLOGIST,
     build_facility_fee,
     build_fee,
     build_item,
@@ -54,7 +51,7 @@ NPIS = strategies.integers(NPI, NPI + 8)
 CONTRACTS = strategies.tuples(strategies.lists(NPIS, max_size=5), strategies.integers(100, 105))
 
 
-@settings(deadline=None, max_examples=50, suppress_health_check=list(HealthCheck))
+@settings(max_examples=50, suppress_health_check=list(HealthCheck))
 @given(strategies.lists(CONTRACTS, max_size=8), strategies.lists(NPIS, min_size=1, max_size=12))
 def test_shared_computation_equals_pricing_each_provider_alone(price_files, contracts, npis):
     rates = [build_rate(build_fee(dollars), npis=group) for group, dollars in contracts]

@@ -6,13 +6,12 @@ from werkzeug.utils import redirect
 
 from forecost.catalog.lookup import find_service
 from forecost.clients.host_policy import get_host
-from tests.support.providers import HOSPITAL, IMAGING_CENTER
+from tests.support.providers import HOSPITAL, IMAGING_CENTER, SURGERY_CENTER
 from tests.support.rates import (
     BRAIN_MRI,
     CHEST_XRAY,
     NPI,
     SECOND_NPI,
-    SURGERY_CENTER,
     build_facility_fee,
     build_fee,
     build_item,

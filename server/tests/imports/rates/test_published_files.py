@@ -10,8 +10,14 @@ from forecost.errors import SourceError
 from forecost.imports.json_files import map_json_file
 from forecost.imports.rates.documents import read_document
 from forecost.imports.rates.table_of_contents import select_file_urls
-from tests.support.providers import FAMILY_MEDICINE, HOSPITAL, IMAGING_CENTER
-from tests.support.rates import LABORATORY, SURGERY_CENTER, PricedNetwork, build_profile
+from tests.support.providers import (
+    FAMILY_MEDICINE,
+    HOSPITAL,
+    IMAGING_CENTER,
+    LABORATORY,
+    SURGERY_CENTER,
+)
+from tests.support.rates import PricedNetwork, build_profile
 
 PROVIDER_TYPES = (FAMILY_MEDICINE, HOSPITAL, IMAGING_CENTER, LABORATORY, SURGERY_CENTER)
 

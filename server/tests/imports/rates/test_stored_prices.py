@@ -8,13 +8,17 @@ from forecost.imports.rates.network_rates import open_network_rates
 from forecost.providers.queries import find_prices, get_provider
 from forecost.providers.records import BillingSide
 from tests.support.plans import create_insurer, create_network
-from tests.support.providers import HOSPITAL, build_entry, get_provider_id
+from tests.support.providers import (
+    GASTROENTEROLOGY,
+    HOSPITAL,
+    PSYCHIATRY,
+    build_entry,
+    get_provider_id,
+)
 from tests.support.rates import (
     BRAIN_MRI,
     COLONOSCOPY,
-    GASTROENTEROLOGY,
     NPI,
-    PSYCHIATRY,
     SECOND_NPI,
     build_facility_fee,
     build_fee,

@@ -2,20 +2,26 @@ import pytest
 
 from forecost.catalog.models import BenefitCategory
 from forecost.providers.records import PriceStructure
-from tests.support.providers import CARDIOLOGY, FAMILY_MEDICINE, HOSPITAL, ORTHOPEDICS, build_price
+from tests.support.providers import (
+    CARDIOLOGY,
+    FAMILY_MEDICINE,
+    GASTROENTEROLOGY,
+    HOSPITAL,
+    LABORATORY,
+    ORTHOPEDICS,
+    PHYSICAL_THERAPIST,
+    SURGERY_CENTER,
+    build_price,
+)
 from tests.support.rates import (
     BLOOD_COUNT,
     BRAIN_MRI,
     COLONOSCOPY,
-    GASTROENTEROLOGY,
     JOINT_INJECTION,
     KNEE_REPLACEMENT,
-    LABORATORY,
     NPI,
     OFFICE_VISIT,
-    PHYSICAL_THERAPIST,
     PHYSICAL_THERAPY,
-    SURGERY_CENTER,
     build_facility_fee,
     build_fee,
     build_item,

@@ -1,14 +1,17 @@
 import pytest
 
 from forecost.providers.records import BillingSide
-from tests.support.providers import HOSPITAL, IMAGING_CENTER
+from tests.support.providers import (
+    GASTROENTEROLOGY,
+    HOSPITAL,
+    IMAGING_CENTER,
+    PSYCHIATRY,
+    RADIOLOGIST,
+)
 from tests.support.rates import (
     BRAIN_MRI,
     COLONOSCOPY,
-    GASTROENTEROLOGY,
     NPI,
-    PSYCHIATRY,
-    RADIOLOGIST,
     SECOND_NPI,
     THIRD_NPI,
     build_facility_fee,

@@ -1,7 +1,6 @@
 import os
 import subprocess
 import sys
-import time
 from contextlib import contextmanager
 
 import pytest
@@ -9,18 +8,12 @@ from sqlalchemy import text
 
 from forecost.extensions import db
 from forecost.providers.locking import acquire_read_lock
+from tests.support.waiting import wait_until
 
 IS_SWAP_WAITING_QUERY = text("""
     SELECT count(*) FROM pg_locks
     WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid)) AND NOT granted
 """)
-
-
-def wait_until(is_met, timeout_seconds=120):
-    end_time = time.monotonic() + timeout_seconds
-    while not is_met():
-        assert time.monotonic() < end_time, "the condition was not met before the timeout"
-        time.sleep(0.05)
 
 
 @pytest.fixture

@@ -1,9 +1,14 @@
+import pytest
+
 from tests.support.insurers_file import build_network_table
 
 
-def test_sync_needs_no_reviews_rate_files_or_geocoder(run_command, configure_insurer, settings):
+@pytest.mark.parametrize("rate_files", [None, []], ids=["absent", "empty"])
+def test_sync_needs_no_reviews_rate_files_or_geocoder(
+    run_command, configure_insurer, settings, rate_files
+):
     settings.geocoder_url = None
-    configure_insurer(reviews_file=None, networks=[build_network_table(rate_files=None)])
+    configure_insurer(reviews_file=None, networks=[build_network_table(rate_files=rate_files)])
 
     result = run_command("sync")
 

@@ -8,8 +8,8 @@ from tests.support.directories import (
     build_facility_directory,
     build_location,
     build_marketplace_record,
-    build_page,
 )
+from tests.support.fhir import build_bundle
 from tests.support.insurers_file import build_directory_table
 from tests.support.rates import NPI, SECOND_NPI, build_mri_file
 
@@ -36,7 +36,7 @@ def serve_facilities(serve_documents, configure_network, httpserver):
     configure_network(directory=build_directory_table(format="plan-net-api", sources=sources))
 
     def serve(*npis):
-        page = build_page(*build_facility_directory(*npis))
+        page = build_bundle(*build_facility_directory(*npis))
         serve_documents({"/PractitionerRole": page, "/OrganizationAffiliation": page})
 
     return serve

@@ -1,1 +1,0 @@
-from tests.support.service_fixtures import *  # noqa: F403
