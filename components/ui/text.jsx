@@ -25,7 +25,13 @@ const textVariants = cva('', {
 });
 
 // An amount shrinks to fit, because a number that wraps is misread.
-const AMOUNT_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true };
+const AMOUNT_PROPS = {
+	numberOfLines: 1,
+	adjustsFontSizeToFit: true,
+	// iOS scales the font but not a fixed line height. In a frame that is rounded to just below
+	// that height no size fits, and the text is drawn at 4 pt.
+	style: { lineHeight: undefined, includeFontPadding: false },
+};
 
 export function Text({ variant = 'body', className, ...props }) {
 	return (
