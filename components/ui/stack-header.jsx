@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { useThemeColors } from '@/hooks/useThemeColors';
@@ -7,7 +7,8 @@ import { useThemeColors } from '@/hooks/useThemeColors';
 // The native header has a fixed height, and does not limit the width of a custom title.
 const MAX_TITLE_FONT_SCALE = 1.15;
 const BACK_BUTTON_WIDTH = 72;
-const ACTIONS_WIDTH = 88;
+// Two 44 pt buttons. iOS adds the bar's margins and, since version 26, a capsule around them.
+const ACTIONS_WIDTH = Platform.select({ ios: 124, default: 88 });
 
 /** Returns the `screenOptions` that every native stack shares. */
 export function useStackOptions() {
@@ -40,7 +41,7 @@ function HeaderTitle({ title, subtitle, maxWidth }) {
 	const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_TITLE_FONT_SCALE };
 
 	return (
-		<View style={{ maxWidth }}>
+		<View className="ios:items-center" style={{ maxWidth }}>
 			{title ? (
 				<Text variant="rowTitle" role="heading" className="narrow:text-md" {...lineProps}>
 					{title}
