@@ -66,6 +66,7 @@ def _get_peer_specialties(provider: ProviderResponse, service: Service) -> list[
     """Any provider's scan is an alternative, but a pediatrician cannot replace a cardiologist."""
     if service.pricing_type is not PricingType.VISIT:
         return list(service.specialty_codes)
+    # A provider lists its specialties by label, the primary one first. Labels are unique.
     codes_by_label = {specialty.label: specialty.code for specialty in list_specialties()}
     codes = [codes_by_label[label] for label in provider.specialties]
     return [code for code in codes if code in service.specialty_codes][:1]

@@ -1,17 +1,8 @@
 import pytest
 
 from tests.support.links import link_member
-from tests.support.plans import create_insurer, create_network, create_plan
 from tests.support.providers import build_price, create_reviews, load_network
 from tests.support.search import KNEE_MRI, build_facility
-
-
-@pytest.fixture
-def network(app, fakes_url):
-    with app.app_context():
-        network = create_network(create_insurer(fakes_url))
-        create_plan(network)
-        return network
 
 
 @pytest.fixture
