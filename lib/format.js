@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
+const MINUS_SIGN = '\u2212';
 const USD = { style: 'currency', currency: 'USD' };
 const centsFormat = new Intl.NumberFormat('en-US', USD);
 const dollarsFormat = new Intl.NumberFormat('en-US', {
@@ -12,7 +13,7 @@ const countFormat = new Intl.NumberFormat('en-US');
 
 /** Formats a decimal string with cents: `'1200.00'` is "$1,200.00". */
 export function formatMoney(amount) {
-	return centsFormat.format(Number(amount));
+	return centsFormat.format(Number(amount)).replace('-', MINUS_SIGN);
 }
 
 /** Formats a decimal string exactly, omitting zero cents: "$500", "$12.50". */

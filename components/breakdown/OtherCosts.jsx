@@ -4,12 +4,12 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { useProviderParams } from '@/hooks/providers/useProviderParams';
-import { describeCounterpart } from '@/lib/estimates/estimateText';
-import { formatDate, formatMoney } from '@/lib/format';
+import { describeCostAfterReset, describeCounterpart } from '@/lib/estimates/estimateText';
+import { formatDate } from '@/lib/format';
 import { getBreakdownHref } from '@/lib/providers/providerRoutes';
 
 /** The cost of the diagnostic or screening version, and the cost after the plan resets. */
-export function OtherCosts({ response: { counterpart, costAfterReset, benefits } }) {
+export function OtherCosts({ response: { estimate, counterpart, costAfterReset, benefits } }) {
 	const { providerId, area } = useProviderParams();
 
 	if (!counterpart && !costAfterReset) {
@@ -30,7 +30,7 @@ export function OtherCosts({ response: { counterpart, costAfterReset, benefits }
 			)}
 			{costAfterReset && (
 				<ListRow
-					title={`After your plan resets: ${formatMoney(costAfterReset)}`}
+					title={describeCostAfterReset(costAfterReset, estimate)}
 					subtitle={`From ${formatDate(benefits.resetsOn)}, if benefits stay the same`}
 					leading={<IconTile icon="calendar-outline" />}
 				/>

@@ -1,9 +1,13 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { cn } from '@/lib/cn';
 
 /** Rows of `{ label, value }`. A screen reader reads each pair as one element. */
 export function FigureList({ figures }) {
+	const isLargeText = useIsLargeText();
+
 	return (
 		<View className="gap-1.5">
 			{figures.map(({ label, value }) => (
@@ -11,10 +15,14 @@ export function FigureList({ figures }) {
 					key={label}
 					accessible
 					aria-label={`${label}: ${value}`}
-					className="flex-row flex-wrap justify-between gap-x-3"
+					className={cn(!isLargeText && 'flex-row gap-3')}
 				>
-					<Text variant="muted">{label}</Text>
-					<Text variant="strong">{value}</Text>
+					<Text variant="muted" className={cn(!isLargeText && 'flex-1')}>
+						{label}
+					</Text>
+					<Text variant="strong" className={cn(!isLargeText && 'max-w-[60%] text-right')}>
+						{value}
+					</Text>
 				</View>
 			))}
 		</View>

@@ -17,6 +17,10 @@ describe('money', () => {
 		expect(formatMoney('1200.00')).toBe('$1,200.00');
 	});
 
+	test('has a minus sign, not a hyphen, when negative', () => {
+		expect(formatMoney('-380.00')).toBe('\u2212$380.00');
+	});
+
 	test('omits zero cents in the short form', () => {
 		expect(formatShortMoney('500.00')).toBe('$500');
 	});

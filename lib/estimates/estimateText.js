@@ -76,3 +76,10 @@ export function describeCounterpart({ service, estimate }) {
 	const cost = estimate ? formatMoney(estimate.yourCost) : ESTIMATE_UNAVAILABLE;
 	return { title: `If it’s ${version}: ${cost}`, subtitle: service.description };
 }
+
+/** Returns the cost in the next plan year, beside this year's optional `estimate`. */
+export function describeCostAfterReset(costAfterReset, estimate) {
+	return costAfterReset === estimate?.yourCost
+		? 'Same cost after your plan resets'
+		: `After your plan resets: ${formatMoney(costAfterReset)}`;
+}

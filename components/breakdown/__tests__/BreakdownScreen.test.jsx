@@ -90,6 +90,12 @@ test('shows the cost after the plan resets', async () => {
 	expect(screen.getByText('After your plan resets: $1,200.00')).toBeOnTheScreen();
 });
 
+test('does not repeat a cost that the reset leaves unchanged', async () => {
+	await renderBreakdown({ costAfterReset: '680.00' });
+
+	expect(screen.getByText('Same cost after your plan resets')).toBeOnTheScreen();
+});
+
 test('labels uncovered care', async () => {
 	const lines = [buildLine('not_covered', '1200.00', '1200.00')];
 
