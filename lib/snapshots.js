@@ -26,6 +26,12 @@ export function removeCostBenefits(cost) {
 	return { service, asOf, isStale, ...selectEstimateFields(cost) };
 }
 
+// These reasons disclose the copay, or that the out-of-pocket maximum is reached.
+function removeBenefitReason(costSummary) {
+	const isBenefitReason = ['copay', 'oop_max_reached'].includes(costSummary?.uniformReason);
+	return isBenefitReason ? { ...costSummary, uniformReason: 'other' } : costSummary;
+}
+
 /**
  * Returns what a search bookmark stores of a ProviderPage. Results shows no benefit figure, so
  * none is stored, which also keeps 200 snapshots within the 6 MB of AsyncStorage on Android.
@@ -34,7 +40,7 @@ export function buildSearchSnapshot({ items, summary }, link) {
 	return {
 		plan: getPlanIdentity(link),
 		items: items.map((row) => ({ ...row, ...selectEstimateFields(row) })),
-		summary: { ...summary, isStale: true },
+		summary: { ...summary, costSummary: removeBenefitReason(summary.costSummary), isStale: true },
 	};
 }
 
