@@ -44,7 +44,7 @@ export async function refreshSnapshot(id, content) {
 	}
 }
 
-/** Records in the snapshot of the bookmark `id`, if it exists, that its provider left the network. */
+/** Records in the bookmark `id`, if it exists, that its provider left the network. */
 export async function markOutOfNetwork(id) {
 	const snapshot = useBookmarksStore.getState().entries[id]?.snapshot;
 	if (snapshot) {

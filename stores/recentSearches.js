@@ -36,7 +36,7 @@ export function saveRecentSearch(search) {
 	return saveAsNewest(id, search);
 }
 
-/** Saves a provider's CatalogItem as the newest search. It reopens the provider, so it has no area. */
+/** Saves a provider's CatalogItem as the newest search. It needs no search area. */
 export function saveRecentProvider({ code, label, description }) {
 	return saveAsNewest(code, { providerItem: { code, label, description } });
 }

@@ -29,13 +29,10 @@ export function ProviderDetails({
 }) {
 	const { serviceCode, distanceMiles, area } = useProviderParams();
 	const { provider } = listing;
-	const planStatus = usePlanStatus(listing.plan);
-	const usableCost =
-		listing.cost && !isLive && planStatus !== 'current'
-			? removeCostBenefits(listing.cost)
-			: listing.cost;
 	// An in-network estimate would mislead about a provider who has left.
-	const cost = hasLeftNetwork ? null : usableCost;
+	const cost = hasLeftNetwork ? null : listing.cost;
+	// The deductible and copay of another plan, or of a plan year that has ended, no longer apply.
+	const isPlanUsable = usePlanStatus(listing.plan) === 'current' || isLive;
 	const openBreakdown = () =>
 		router.push(getBreakdownHref(provider.id, { service: serviceCode, ...area }));
 
@@ -52,7 +49,7 @@ export function ProviderDetails({
 			/>
 			{cost && (
 				<CostCard
-					cost={cost}
+					cost={isPlanUsable ? cost : removeCostBenefits(cost)}
 					priceLevel={listing.priceLevel}
 					isLive={isLive}
 					onOpenBreakdown={openBreakdown}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { cn } from '@/lib/cn';
-import { describeConditions } from '@/lib/estimates/estimateText';
+import { describeAlternativeConditions } from '@/lib/estimates/estimateText';
 import { formatMoney } from '@/lib/format';
 
 /** Shows both amounts, each with its condition, for every alternative of `estimate`. */
@@ -19,7 +19,7 @@ export function AlternativeCosts({ estimate }) {
 
 function CostPair({ assumedCost, alternative }) {
 	const isLargeText = useIsLargeText();
-	const conditions = describeConditions(alternative);
+	const conditions = describeAlternativeConditions(alternative);
 	const columns = [
 		{ cost: assumedCost, condition: conditions.assumed },
 		{ cost: alternative.yourCost, condition: conditions.alternative },

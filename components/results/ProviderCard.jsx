@@ -9,7 +9,7 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { cn } from '@/lib/cn';
 import {
 	describeAlternative,
-	describeConditions,
+	describeAlternativeConditions,
 	ESTIMATE_UNAVAILABLE,
 	getCostHeadline,
 } from '@/lib/estimates/estimateText';
@@ -60,7 +60,8 @@ export function ProviderCard({ row, hasCost, isChecked, onPress }) {
 				<View key={alternative.condition} className="border-t border-border pt-2">
 					<Text className="text-sm">{describeAlternative(alternative)}</Text>
 					<Text variant="note">
-						{formatMoney(row.estimate.yourCost)} {describeConditions(alternative).assumed}
+						{formatMoney(row.estimate.yourCost)}{' '}
+						{describeAlternativeConditions(alternative).assumed}
 					</Text>
 				</View>
 			))}

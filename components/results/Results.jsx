@@ -12,8 +12,8 @@ import { NO_FILTERS } from '@/constants/filters';
 import { useCompareSelection } from '@/hooks/search/useCompareSelection';
 import { useSearchResults } from '@/hooks/search/useSearchResults';
 import {
-	buildSearch,
 	countActiveFilters,
+	createSearch,
 	getSearchArea,
 	listSortOrders,
 } from '@/lib/search/searches';
@@ -76,7 +76,7 @@ export function Results({
 			<LocationSheet
 				isOpen={isLocationOpen}
 				area={getSearchArea(search)}
-				onSubmit={(area) => changeSearch(buildSearch(search, area))}
+				onSubmit={(area) => changeSearch(createSearch(search, area))}
 				onClose={() => setIsLocationOpen(false)}
 			/>
 		</Screen>

@@ -35,7 +35,7 @@ export function useBookmark(target, freshContent) {
 	return { isBookmarked: bookmark !== undefined, snapshot: bookmark?.snapshot ?? null, toggle };
 }
 
-/** Returns the bookmark state of a search. `page` is its first ProviderPage, once that is loaded. */
+/** Returns the bookmark state of a search. `page` is its first ProviderPage, once loaded. */
 export function useSearchBookmark({ search, sort, filters }, page) {
 	const link = useLink();
 	const bookmarks = useBookmarksStore((state) => state.entries);

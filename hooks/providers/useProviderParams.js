@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-/** Returns the parameters of a route under providers/[id], as lib/providers/providerRoutes builds them. */
+/** Returns the parameters of a route under providers/[id], as `providerRoutes` builds them. */
 export function useProviderParams() {
 	const { id, service, distance, lat, lng, radius } = useLocalSearchParams();
 

@@ -5,7 +5,7 @@ import { openResults } from '@/components/search/openResults';
 import { reportFailedSave } from '@/components/status/reportFailedSave';
 import { useCurrentPlace } from '@/hooks/search/useCurrentPlace';
 import { isTypedPlace } from '@/lib/search/currentPlace';
-import { buildSearch, getSearchArea } from '@/lib/search/searches';
+import { createSearch, getSearchArea } from '@/lib/search/searches';
 import { saveSearchArea, useSearchArea } from '@/stores/searchArea';
 
 /**
@@ -23,7 +23,7 @@ export function useStartSearch(navigate) {
 	function showResults(subject, searchArea) {
 		// The member may have left the screen while the phone was locating.
 		if (navigation.isFocused()) {
-			openResults(buildSearch(subject, searchArea), navigate);
+			openResults(createSearch(subject, searchArea), navigate);
 		}
 	}
 

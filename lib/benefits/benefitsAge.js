@@ -14,7 +14,7 @@ export function hasPlanYearEnded(benefits) {
 	return !isFuture(parseISO(benefits.resetsOn));
 }
 
-/** Returns whether the insurer has supplied no claim data. `fetchedAt` is then only the link's time. */
+/** Returns whether no figure comes from claims. `fetchedAt` may then be only the link's time. */
 export function areClaimsUnread({ isStale, latestClaimDate, member }) {
 	const sources = [member.deductible.metSource, member.oopMax.metSource];
 	return isStale && latestClaimDate === null && !sources.includes('claims');

@@ -20,7 +20,7 @@ export function describeMissingFigure(missingFigure) {
  * and why there are two.
  * @returns {{ assumed: string, alternative: string, explanation: string }}
  */
-export function describeConditions({ condition, visitCount }) {
+export function describeAlternativeConditions({ condition, visitCount }) {
 	if (condition === 'second_tier') {
 		return {
 			assumed: 'in your plan’s first tier',
@@ -38,7 +38,7 @@ export function describeConditions({ condition, visitCount }) {
 
 /** Returns an AlternativeCost as its amount followed by its condition. */
 export function describeAlternative(alternative) {
-	return `${formatMoney(alternative.yourCost)} ${describeConditions(alternative).alternative}`;
+	return `${formatMoney(alternative.yourCost)} ${describeAlternativeConditions(alternative).alternative}`;
 }
 
 /**

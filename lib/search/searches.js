@@ -9,7 +9,7 @@ import { joinDetails } from '@/lib/format';
  */
 
 /** Returns the Search for a Subject within a SearchArea. */
-export function buildSearch({ kind, term, termCode }, { place, radiusMiles }) {
+export function createSearch({ kind, term, termCode }, { place, radiusMiles }) {
 	const { label: locationLabel, city, lat, lng } = place;
 	return { kind, term, termCode, locationLabel, city, lat, lng, radiusMiles };
 }
