@@ -67,11 +67,12 @@ def _build_benefit(
 ) -> CategoryBenefit:
     terms = plan_terms.benefits.get(category) or BenefitTerms()
     if corrected_rule := corrections.rules.get(category):
+        oop_max_applies = terms.rule.oop_max_applies if terms.rule else True
         # The member states what they pay, which also replaces second-tier and first-visit rules.
         return CategoryBenefit(
             category=category,
             source=FigureSource.MEMBER,
-            rule=BenefitRule.model_validate(corrected_rule),
+            rule=BenefitRule(**dict(corrected_rule), oop_max_applies=oop_max_applies),
             copay_unit=terms.copay_unit,
             visit_limit=terms.visit_limit,
         )

@@ -3,8 +3,10 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from forecost.catalog.models import BenefitCategory
+from forecost.plans.terms import BenefitTerms
 from tests.support.fhir import build_claim
 from tests.support.links import link_member
+from tests.support.plans import build_plan_terms, build_rule
 from tests.support.sessions import sign_in
 
 RULE = {"isCovered": True, "copay": "75.00", "coinsurancePct": 10, "deductibleApplies": False}
@@ -159,6 +161,17 @@ def test_corrected_rule_replaces_the_plan_rule(client):
     imaging = get_category(patch_benefits(client, rules={"imaging": RULE}), "imaging")
 
     assert (imaging["rule"], imaging["source"]) == (RULE | {"oopMaxApplies": True}, "member")
+
+
+def test_corrected_rule_stays_outside_the_maximum_when_the_plan_rule_is(client, add_plan):
+    rule = build_rule(copay=50).model_copy(update={"oop_max_applies": False})
+    add_plan(plan_id="other", terms=build_plan_terms(benefits={"imaging": BenefitTerms(rule=rule)}))
+    link_member(client)
+    client.patch("/links/current", json={"planId": "other"})
+
+    imaging = get_category(patch_benefits(client, rules={"imaging": RULE}), "imaging")
+
+    assert imaging["rule"]["oopMaxApplies"] is False
 
 
 @pytest.mark.parametrize(
