@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
-import { joinDetails } from '@/lib/format';
 import { describeMemberId, maskMemberId } from '@/lib/link/memberId';
 
 function CardText({ className, ...props }) {
@@ -46,9 +45,10 @@ export function CompactPlanCard({ link }) {
 		<View accessible className="flex-row items-center gap-3 rounded-xl bg-plan p-4">
 			<View className="flex-1">
 				<CardText variant="rowTitle">{link.planName}</CardText>
-				<CardText variant="note">
-					{joinDetails(describeMemberId(link), `Plan\u00a0year\u00a0${link.planYear}`)}
-				</CardText>
+				<View className="flex-row flex-wrap gap-x-3">
+					{link.memberIdLast4 ? <CardText variant="note">{describeMemberId(link)}</CardText> : null}
+					<CardText variant="note">Plan year {link.planYear}</CardText>
+				</View>
 			</View>
 			<Icon name="shield-checkmark" size={26} color="primary-foreground" />
 		</View>
