@@ -37,6 +37,7 @@ test('Bookmarks: swipe to delete', async ({ app, page }) => {
 	await page.mouse.move(60, y, { steps: 10 });
 	await page.mouse.up();
 	await row.waitFor({ state: 'detached' });
+	await app.capture('bookmarks-undo');
 });
 
 test('Bookmarks: offline', async ({ app, page }) => {

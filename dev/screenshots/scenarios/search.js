@@ -86,7 +86,7 @@ test('Location', async ({ app, page }) => {
 	await app.waitForText('Location not found');
 	await app.capture('location-not-found');
 
-	await app.failRoute(/^\/geocode$/);
+	await app.failRoute(/^\/geocode$/, 503, 'geocoder_unavailable');
 	await page.getByLabel('Or type a place').fill('1100 Congress Ave, Austin');
 	await app.waitForText('Retry');
 	await app.capture('location-error');
