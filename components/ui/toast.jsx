@@ -2,9 +2,9 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
+import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { TextLink } from '@/components/ui/text-link';
 import { OVERLAY_SHADOW } from '@/constants/shadows';
 
 const UNDO_TIMEOUT_MS = 8000;
@@ -30,11 +30,12 @@ const TOAST_CONFIG = {
 	success: ({ text1 }) => (
 		<ToastMessage message={text1} icon="checkmark-circle" iconColor="success" />
 	),
-	undo: ({ text1, props }) => (
+	// A hidden toast stays mounted, where a screen reader could still reach its button.
+	undo: ({ text1, isVisible, props }) => (
 		<ToastMessage
 			message={text1}
 			icon="trash-outline"
-			action={<TextLink label="Undo" onPress={props.onUndo} />}
+			action={isVisible && <Button label="Undo" size="small" onPress={props.onUndo} />}
 		/>
 	),
 	error: ({ text1 }) => (

@@ -77,6 +77,17 @@ test('Undo restores a swiped bookmark with its estimate', async () => {
 	expect(getProviderRow()).toHaveTextContent(/\$680\.00/);
 });
 
+test('Undo is withdrawn when its toast hides', async () => {
+	await bookmarkProvider();
+	renderWithProviders(<BookmarksScreen />);
+	fireEvent(getProviderRow(), 'swipeableOpen');
+	await screen.findByText('Undo');
+
+	await act(() => jest.advanceTimersByTimeAsync(8000));
+
+	expect(screen.queryByText('Undo')).toBeNull();
+});
+
 test.each([{ planId: 'gold' }, { planYear: 2028 }])(
 	'marks a snapshot after the link changes to %j',
 	async (linkChange) => {
