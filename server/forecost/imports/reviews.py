@@ -8,12 +8,13 @@ from functools import cache, partial
 from pathlib import Path
 from typing import NamedTuple
 
-from sqlalchemy import delete, insert
+from sqlalchemy import delete
 
 from forecost.errors import SourceError
 from forecost.extensions import db
 from forecost.imports.csv_files import read_csv_rows
 from forecost.imports.dates import detect_day_first, parse_date
+from forecost.imports.network_tables.bulk import copy_rows
 from forecost.providers.models import Review
 
 COLUMNS = ("npi", "stars", "text", "date")
@@ -31,15 +32,14 @@ class ReviewRecord(NamedTuple):
 
 def replace_reviews(insurer_id: str, path: Path, discards: Counter[str]) -> int:
     """Replace the insurer's reviews with those in `path`, and return their number."""
-    rows = [
-        {"insurer_id": insurer_id, **review._asdict()} for review in read_reviews(path, discards)
-    ]
-    if not rows:
-        raise SourceError(path, "the file has no review with an npi, stars and a date")
-    db.session.execute(delete(Review).where(Review.insurer_id == insurer_id))
-    db.session.execute(insert(Review), rows)
-    db.session.commit()
-    return len(rows)
+    rows = ((insurer_id, *review) for review in read_reviews(path, discards))
+    review_table = db.metadata.tables[Review.__tablename__]
+    with db.engine.begin() as connection:
+        connection.execute(delete(Review).where(Review.insurer_id == insurer_id))
+        row_count = copy_rows(connection, review_table, rows, ["insurer_id", *ReviewRecord._fields])
+        if not row_count:
+            raise SourceError(path, "the file has no review with an npi, stars and a date")
+    return row_count
 
 
 def read_reviews(path: Path, discards: Counter[str]) -> Iterator[ReviewRecord]:

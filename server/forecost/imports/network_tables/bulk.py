@@ -27,10 +27,16 @@ def create_temporary_table(connection: Connection, name: str, *columns: Column[A
     return table
 
 
-def copy_rows(connection: Connection, table: Table, rows: Iterable[Sequence[object]]) -> int:
-    """Append `rows`, whose values are in the order of the table's columns, and count them."""
+def copy_rows(
+    connection: Connection,
+    table: Table,
+    rows: Iterable[Sequence[object]],
+    column_names: Sequence[str] = (),
+) -> int:
+    """Append and count `rows`. `column_names` orders their values, and defaults to all columns."""
     driver_connection = cast(psycopg.Connection, connection.connection.driver_connection)
-    statement = SQL("COPY {} FROM STDIN").format(Identifier(table.name))
+    columns = SQL(", ").join(map(Identifier, column_names or table.c.keys()))
+    statement = SQL("COPY {} ({}) FROM STDIN").format(Identifier(table.name), columns)
     row_iterator = iter(rows)
     row_count = 0
     # `rows` can read from the same connection, which is impossible while a COPY is in progress.
