@@ -82,9 +82,10 @@ def _identify_uniform_reason(
     cost = convert_cents(distribution.lowest)
     if cost == 0 and distribution.categories == {BenefitCategory.PREVENTIVE}:
         return UniformCostReason.PREVENTIVE
-    if cost == 0 and member_plan.balances.first_tier.oop_max_remaining == 0:
-        return UniformCostReason.OOP_MAX_REACHED
     rules = [get_stated_rule(category, member_plan) for category in distribution.categories]
+    is_oop_max_reached = member_plan.balances.first_tier.oop_max_remaining == 0
+    if cost == 0 and is_oop_max_reached and all(rule and rule.oop_max_applies for rule in rules):
+        return UniformCostReason.OOP_MAX_REACHED
     if cost > 0 and all(rule and rule.is_covered and rule.copay == cost for rule in rules):
         return UniformCostReason.COPAY
     return UniformCostReason.OTHER

@@ -9,13 +9,12 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from forecost.extensions import db
 from forecost.providers.names import extract_search_words
 from forecost.providers.tables import name_index_table, name_token_table
-from forecost.search.area import SearchArea, build_area_condition
+from forecost.search.area import SearchArea, build_cell_condition, build_cell_parameters
 from forecost.search.matches import Matches, MatchQuery
 from forecost.search.schemas import Radius, SearchFilters
 
 # In a shorter word, one edit too often gives an unrelated name.
 MINIMUM_CORRECTABLE_LENGTH = 4
-WORLDWIDE_RADIUS_MILES = 30_000
 
 # The index finds the longest word, and the other words are tested on the rows that it finds.
 _NAME_CONDITION = and_(
@@ -29,7 +28,7 @@ _NAME_CONDITION = and_(
     name_index_table.c.all_tokens.regexp_match(all_(bindparam("patterns", type_=ARRAY(Text)))),
 )
 _NAME_QUERY = MatchQuery(name_index_table, _NAME_CONDITION)
-_HAS_MATCH_QUERY = select(exists().where(_NAME_CONDITION, build_area_condition(name_index_table)))
+_HAS_MATCH_QUERY = select(exists().where(_NAME_CONDITION, build_cell_condition(name_index_table)))
 _KNOWN_TOKENS_QUERY = select(name_token_table.c.token).where(
     name_token_table.c.network_id == bindparam("network_id"),
     name_token_table.c.token == any_(bindparam("tokens", type_=ARRAY(Text))),
@@ -45,13 +44,13 @@ def find_name_matches(term: str, area: SearchArea, filters: SearchFilters) -> Ma
     matches = _NAME_QUERY.find_matches(as_typed, area, filters)
     # The largest radius decides whether there is a typo, so that a smaller radius or a filter
     # only ever removes matches.
-    if len(matches.provider_ids) or _has_match(as_typed, area, max(Radius)):
+    if len(matches.provider_ids) or _has_match_nearby(as_typed, area):
         return matches
     corrections = {word: _find_corrections(word, area.network_id) for word in words}
     corrected = _build_name_parameters(corrections)
-    if _has_match(corrected, area, max(Radius)):
+    if _has_match_nearby(corrected, area):
         return _NAME_QUERY.find_matches(corrected, area, filters)
-    return matches if _has_match(as_typed, area, WORLDWIDE_RADIUS_MILES) else None
+    return matches if _has_match_in_network(as_typed, area.network_id) else None
 
 
 def _build_name_parameters(corrections_by_word: dict[str, list[str]]) -> dict[str, object]:
@@ -68,9 +67,15 @@ def _build_name_parameters(corrections_by_word: dict[str, list[str]]) -> dict[st
     }
 
 
-def _has_match(name_parameters: dict[str, object], area: SearchArea, radius_miles: float) -> bool:
-    area_parameters = replace(area, radius_miles=radius_miles).build_parameters()
-    return bool(db.session.scalar(_HAS_MATCH_QUERY, name_parameters | area_parameters))
+def _has_match_nearby(name_parameters: dict[str, object], area: SearchArea) -> bool:
+    largest_area = replace(area, radius_miles=max(Radius))
+    matches = _NAME_QUERY.find_matches(name_parameters, largest_area, SearchFilters())
+    return len(matches.provider_ids) > 0
+
+
+def _has_match_in_network(name_parameters: dict[str, object], network_id: int) -> bool:
+    all_cells = build_cell_parameters(network_id, south=-90, north=90, west=-180, east=180)
+    return bool(db.session.scalar(_HAS_MATCH_QUERY, name_parameters | all_cells))
 
 
 def _find_corrections(word: str, network_id: int) -> list[str]:

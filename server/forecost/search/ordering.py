@@ -12,9 +12,10 @@ from numpy.typing import NDArray
 
 from forecost.providers.cursors import SortKey
 from forecost.providers.identifiers import format_provider_id
+from forecost.search.area import FEET_PER_MILE
 from forecost.search.arrays import IntegerArray
 from forecost.search.cost_series import UNKNOWN_CENTS, CostSeries
-from forecost.search.matches import FEET_PER_MILE, Matches
+from forecost.search.matches import Matches
 from forecost.search.schemas import SortOrder
 
 
@@ -42,7 +43,7 @@ def select_page(
         case SortOrder.DISTANCE:
             key_columns = tie_breakers
         case SortOrder.RATING:
-            key_columns = [-matches.rating_ranks, *tie_breakers]
+            key_columns = [-matches.ratings_tenths, -matches.review_counts, *tie_breakers]
     # One extra key shows whether another page follows.
     keys = _select_lowest_keys(key_columns, request.after, request.size + 1)
     return MatchPage(

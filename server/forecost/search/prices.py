@@ -3,28 +3,29 @@
 from typing import NamedTuple
 
 import numpy as np
-from sqlalchemy import Text, bindparam, select
+from sqlalchemy import Text, bindparam, func, select
 
 from forecost.catalog.models import BenefitCategory
 from forecost.providers.records import Price, PriceStructure
-from forecost.providers.tables import price_table
-from forecost.search.area import SearchArea, build_area_condition
-from forecost.search.arrays import IntegerArray, aggregate_integers, fetch_binary_rows
+from forecost.providers.tables import PRICE_RECORD, price_index_table
+from forecost.search.area import SearchArea, build_cell_condition
+from forecost.search.arrays import IntegerArray, fetch_binary_rows
 from forecost.search.schemas import PriceLevel
 
 MINIMUM_PRICE_COUNT = 5
 LOW_PRICE_PERCENT = 80
 HIGH_PRICE_PERCENT = 125
 
-_GROUP_COLUMNS = price_table.c["structure", "benefit_category"]
+_GROUP_COLUMNS = price_index_table.c["structure", "benefit_category"]
 _GROUPS_QUERY = (
     select(
         # psycopg cannot decode an enum in a binary result.
         *(column.cast(Text) for column in _GROUP_COLUMNS),
-        *map(aggregate_integers, price_table.c["provider_id", "total_cents", "professional_cents"]),
+        func.string_agg(price_index_table.c.records, b""),
     )
     .where(
-        price_table.c.service_code == bindparam("service_code"), build_area_condition(price_table)
+        price_index_table.c.service_code == bindparam("service_code"),
+        build_cell_condition(price_index_table),
     )
     .group_by(*_GROUP_COLUMNS)
 )
@@ -41,13 +42,17 @@ class PriceGroup(NamedTuple):
 
 
 def find_price_groups(service_code: str, area: SearchArea) -> list[PriceGroup]:
-    rows = fetch_binary_rows(
-        _GROUPS_QUERY, {"service_code": service_code, **area.build_parameters()}
-    )
-    return [
-        PriceGroup(PriceStructure(structure), BenefitCategory(category), *arrays)
-        for structure, category, *arrays in rows
-    ]
+    parameters = {"service_code": service_code, **area.build_cell_parameters()}
+    groups = []
+    for structure, category, data in fetch_binary_rows(_GROUPS_QUERY, parameters):
+        records = np.frombuffer(data, PRICE_RECORD)
+        is_in_radius = area.calculate_distances_feet(records) <= area.radius_feet
+        arrays = (
+            records[name][is_in_radius].astype(np.int64)
+            for name in ("provider_id", "total_cents", "professional_cents")
+        )
+        groups.append(PriceGroup(PriceStructure(structure), BenefitCategory(category), *arrays))
+    return groups
 
 
 def calculate_median_cents(groups: list[PriceGroup]) -> float | None:

@@ -35,6 +35,15 @@ def test_radius_separates_providers_just_inside_and_outside(member, load_provide
     assert search_npis(member, "specialty", "cardiology", radius=radius) == [1]
 
 
+def test_search_covers_the_adjacent_cells_in_every_direction(member, load_providers):
+    positions = [(30.9, -97.7), (29.6, -97.7), (30.3, -96.95), (30.3, -98.55)]
+    load_providers(
+        [build_entry(npi=npi, lat=lat, lng=lng) for npi, (lat, lng) in enumerate(positions)]
+    )
+
+    assert len(search_rows(member, "specialty", "imaging center", radius=50)) == 4
+
+
 @pytest.mark.parametrize(("lat", "lng"), [(90, 0), (-90, 0), (0, 180), (0, -180)])
 def test_extreme_position_has_no_matches(member, load_providers, lat, lng):
     load_providers([build_doctor(1)])

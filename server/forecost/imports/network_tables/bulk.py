@@ -6,16 +6,7 @@ from typing import Any, cast
 
 import psycopg
 from psycopg.sql import SQL, Identifier
-from sqlalchemy import (
-    Column,
-    ColumnElement,
-    Connection,
-    Executable,
-    MetaData,
-    Select,
-    Table,
-    select,
-)
+from sqlalchemy import Column, Connection, Executable, MetaData, Table
 from sqlalchemy.schema import CreateTable
 
 BATCH_SIZE = 10_000
@@ -51,13 +42,3 @@ def copy_rows(
 def stream_rows(connection: Connection, query: Executable) -> Iterator[Any]:
     """Iterate over the rows of `query` through a server-side cursor."""
     return iter(connection.execute(query, execution_options={"yield_per": BATCH_SIZE}))
-
-
-def select_columns(target: Table, source: Table, **overrides: ColumnElement[Any]) -> Select[Any]:
-    """Select each column of `target`: from `overrides` if it is there, or else from `source`."""
-    columns = {**source.c, **overrides}
-    return select(*(columns[column.name].label(column.name) for column in target.c))
-
-
-def insert_rows(connection: Connection, table: Table, query: Select[Any]) -> None:
-    connection.execute(table.insert().from_select(table.c.keys(), query))

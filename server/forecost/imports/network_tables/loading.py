@@ -26,7 +26,7 @@ from forecost.imports.network_tables.providers import load_providers
 from forecost.imports.network_tables.search_indexes import load_search_indexes
 from forecost.plans.models import Network
 from forecost.providers.records import DirectoryEntry, PricingProfile, ProviderPrice
-from forecost.providers.tables import provider_table
+from forecost.providers.tables import price_table, provider_table
 
 
 class NetworkCounts(NamedTuple):
@@ -53,7 +53,7 @@ def replace_network_data(
         if provider_count == 0:
             raise SourceError(source, "the directory lists no provider of this network")
         prices = calculate_prices(PricingProfiles(connection, providers))
-        price_count = load_prices(connection, staging_tables, prices)
+        price_count = load_prices(connection, staging_tables[price_table], network.id, prices)
         if price_count == 0 and requires_prices:
             raise SourceError(source, "the rate files price no provider of the directory")
         load_search_indexes(connection, staging_tables)

@@ -38,7 +38,7 @@ def create_staging_tables(connection: Connection, network_id: int) -> StagingTab
             # With this constraint, ATTACH PARTITION does not scan the table.
             CheckConstraint(f"network_id = {network_id}", name="network_id"),
         )
-        connection.execute(CreateTable(staging_tables[parent]))
+        _create_table(connection, staging_tables[parent])
     return staging_tables
 
 
@@ -70,6 +70,13 @@ def vacuum_partitions(network_id: int) -> None:
     names = ", ".join(build_partition_name(table, network_id) for table in NETWORK_TABLES)
     with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
         connection.execute(text(f"VACUUM (TRUNCATE false) {names}"))
+
+
+def _create_table(connection: Connection, table: Table) -> None:
+    connection.execute(CreateTable(table))
+    if "records" in table.c:
+        # EXTERNAL disables compression, which every search would have to undo.
+        connection.execute(text(f"ALTER TABLE {table.name} ALTER records SET STORAGE EXTERNAL"))
 
 
 def _replace_partition(

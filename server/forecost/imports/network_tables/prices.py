@@ -3,18 +3,10 @@
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 
-from sqlalchemy import Column, Connection, Table, select
+from sqlalchemy import Connection, Table, select
 
-from forecost.imports.network_tables.bulk import (
-    copy_rows,
-    create_temporary_table,
-    insert_rows,
-    select_columns,
-    stream_rows,
-)
-from forecost.imports.network_tables.partitions import StagingTables
-from forecost.providers.records import Price, PricingProfile, ProviderPrice
-from forecost.providers.tables import price_table, provider_table
+from forecost.imports.network_tables.bulk import copy_rows, stream_rows
+from forecost.providers.records import PricingProfile, ProviderPrice
 
 
 @dataclass(frozen=True)
@@ -30,20 +22,8 @@ class PricingProfiles:
 
 
 def load_prices(
-    connection: Connection, staging_tables: StagingTables, prices: Iterable[ProviderPrice]
+    connection: Connection, table: Table, network_id: int, prices: Iterable[ProviderPrice]
 ) -> int:
-    """Store `prices` with their providers' positions, in search order, and count them."""
-    providers, target = staging_tables[provider_table], staging_tables[price_table]
-    columns = target.c["provider_id", "service_code", *Price._fields]
-    unsorted_prices = create_temporary_table(
-        connection, "unsorted_price", *(Column(column.name, column.type) for column in columns)
-    )
-    rows = ((provider_id, service_code, *price) for provider_id, service_code, price in prices)
-    price_count = copy_rows(connection, unsorted_prices, rows)
-    query = (
-        select_columns(target, providers, **unsorted_prices.c)
-        .where(providers.c.provider_id == unsorted_prices.c.provider_id)
-        .order_by("service_code", "latitude_band", "lng")
-    )
-    insert_rows(connection, target, query)
-    return price_count
+    """Fill `table` and return its row count."""
+    rows = ((provider_id, code, *price, network_id) for provider_id, code, price in prices)
+    return copy_rows(connection, table, rows)

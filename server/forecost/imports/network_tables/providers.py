@@ -1,6 +1,5 @@
 """Merges directory entries into one row per NPI and address."""
 
-import math
 from collections.abc import Iterable, Iterator
 from itertools import groupby
 from operator import attrgetter, itemgetter
@@ -17,7 +16,6 @@ from forecost.providers.identifiers import derive_provider_id
 from forecost.providers.models import Review
 from forecost.providers.names import extract_name_tokens
 from forecost.providers.records import DirectoryEntry
-from forecost.providers.tables import BANDS_PER_DEGREE
 
 _ENTRY_DECODER = msgpack.Decoder(DirectoryEntry)
 
@@ -77,7 +75,6 @@ def _build_provider_rows(entry_rows: Iterable[Any], network_id: int) -> Iterator
         yield entry._asdict() | {
             "network_id": network_id,
             "provider_id": provider_id,
-            "latitude_band": math.floor(entry.lat * BANDS_PER_DEGREE),
             "name_tokens": extract_name_tokens(entry.name),
             "taxonomy_codes": list(entry.taxonomy_codes),
             "specialty_codes": [specialty.code for specialty in specialties],

@@ -60,26 +60,23 @@ def upgrade() -> None:
     )
     op.create_table(
         "name_index",
-        sa.Column("provider_id", sa.BigInteger(), nullable=False),
-        sa.Column("lat", sa.Double(), nullable=False),
-        sa.Column("lng", sa.Double(), nullable=False),
         sa.Column("latitude_band", sa.SmallInteger(), nullable=False),
+        sa.Column("longitude_band", sa.SmallInteger(), nullable=False),
+        sa.Column("records", sa.LargeBinary(), nullable=False),
+        sa.Column("token", sa.Text(collation="C"), nullable=False),
+        sa.Column("all_tokens", sa.Text(collation="C"), nullable=False),
         sa.Column("is_hospital", sa.Boolean(), nullable=False),
         sa.Column("accepts_new_patients", sa.Boolean(), nullable=True),
-        sa.Column("review_count", sa.Integer(), nullable=False),
-        sa.Column("rating", sa.Double(), nullable=True),
         sa.Column("type", sa.Enum("doctor", "facility", name="providertype"), nullable=False),
         sa.Column("gender", sa.Enum("female", "male", name="gender"), nullable=True),
         sa.Column("languages", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("token", sa.Text(collation="C"), nullable=False),
-        sa.Column("all_tokens", sa.Text(collation="C"), nullable=False),
         sa.Column("network_id", sa.Integer(), nullable=False),
         postgresql_partition_by="LIST (network_id)",
     )
     op.create_index(
-        op.f("ix_name_index_latitude_band_token_lng"),
+        op.f("ix_name_index_latitude_band_token_longitude_band"),
         "name_index",
-        ["latitude_band", "token", "lng"],
+        ["latitude_band", "token", "longitude_band"],
         unique=False,
     )
     op.create_table(
@@ -92,9 +89,6 @@ def upgrade() -> None:
     op.create_table(
         "price",
         sa.Column("provider_id", sa.BigInteger(), nullable=False),
-        sa.Column("lat", sa.Double(), nullable=False),
-        sa.Column("lng", sa.Double(), nullable=False),
-        sa.Column("latitude_band", sa.SmallInteger(), nullable=False),
         sa.Column("service_code", sa.Text(collation="C"), nullable=False),
         sa.Column(
             "structure",
@@ -152,25 +146,64 @@ def upgrade() -> None:
         ["provider_id", "service_code"],
         unique=False,
     )
+    op.create_table(
+        "price_index",
+        sa.Column("service_code", sa.Text(collation="C"), nullable=False),
+        sa.Column("latitude_band", sa.SmallInteger(), nullable=False),
+        sa.Column("longitude_band", sa.SmallInteger(), nullable=False),
+        sa.Column("records", sa.LargeBinary(), nullable=False),
+        sa.Column(
+            "structure",
+            sa.Enum(
+                "single",
+                "bundle",
+                "scan_and_interpretation",
+                "facility_and_physician",
+                name="pricestructure",
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "benefit_category",
+            sa.Enum(
+                "preventive",
+                "primary_care",
+                "specialist",
+                "imaging",
+                "xray",
+                "lab",
+                "urgent_care",
+                "mental_health",
+                "physical_therapy",
+                "speech_therapy",
+                "surgery_facility",
+                "surgery_physician",
+                "other_practitioner",
+                "chiropractic",
+                "acupuncture",
+                "allergy_testing",
+                "nutrition_counseling",
+                "infusion",
+                "chemotherapy",
+                "radiation",
+                "emergency_room",
+                "inpatient",
+                name="benefitcategory",
+            ),
+            nullable=False,
+        ),
+        sa.Column("network_id", sa.Integer(), nullable=False),
+        postgresql_partition_by="LIST (network_id)",
+    )
     op.create_index(
-        op.f("ix_price_service_code_latitude_band_lng"),
-        "price",
-        ["service_code", "latitude_band", "lng"],
+        op.f("ix_price_index_service_code_latitude_band_longitude_band"),
+        "price_index",
+        ["service_code", "latitude_band", "longitude_band"],
         unique=False,
     )
     op.create_table(
         "provider",
         sa.Column("provider_id", sa.BigInteger(), nullable=False),
-        sa.Column("lat", sa.Double(), nullable=False),
-        sa.Column("lng", sa.Double(), nullable=False),
-        sa.Column("latitude_band", sa.SmallInteger(), nullable=False),
-        sa.Column("is_hospital", sa.Boolean(), nullable=False),
-        sa.Column("accepts_new_patients", sa.Boolean(), nullable=True),
-        sa.Column("review_count", sa.Integer(), nullable=False),
-        sa.Column("rating", sa.Double(), nullable=True),
-        sa.Column("type", sa.Enum("doctor", "facility", name="providertype"), nullable=False),
-        sa.Column("gender", sa.Enum("female", "male", name="gender"), nullable=True),
-        sa.Column("languages", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("npi", sa.BigInteger(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("name_tokens", postgresql.ARRAY(sa.Text()), nullable=False),
@@ -180,8 +213,17 @@ def upgrade() -> None:
         sa.Column("city", sa.Text(), nullable=False),
         sa.Column("state", sa.Text(), nullable=False),
         sa.Column("zip_code", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
         sa.Column("is_position_approximate", sa.Boolean(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("rating", sa.Double(), nullable=True),
+        sa.Column("review_count", sa.Integer(), nullable=False),
+        sa.Column("is_hospital", sa.Boolean(), nullable=False),
+        sa.Column("accepts_new_patients", sa.Boolean(), nullable=True),
+        sa.Column("type", sa.Enum("doctor", "facility", name="providertype"), nullable=False),
+        sa.Column("gender", sa.Enum("female", "male", name="gender"), nullable=True),
+        sa.Column("languages", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("updated_on", sa.Date(), nullable=True),
         sa.Column("network_id", sa.Integer(), nullable=False),
         postgresql_partition_by="LIST (network_id)",
@@ -189,25 +231,22 @@ def upgrade() -> None:
     op.create_index(op.f("ix_provider_provider_id"), "provider", ["provider_id"], unique=False)
     op.create_table(
         "specialty_index",
-        sa.Column("provider_id", sa.BigInteger(), nullable=False),
-        sa.Column("lat", sa.Double(), nullable=False),
-        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("specialty_code", sa.Text(collation="C"), nullable=False),
         sa.Column("latitude_band", sa.SmallInteger(), nullable=False),
+        sa.Column("longitude_band", sa.SmallInteger(), nullable=False),
+        sa.Column("records", sa.LargeBinary(), nullable=False),
         sa.Column("is_hospital", sa.Boolean(), nullable=False),
         sa.Column("accepts_new_patients", sa.Boolean(), nullable=True),
-        sa.Column("review_count", sa.Integer(), nullable=False),
-        sa.Column("rating", sa.Double(), nullable=True),
         sa.Column("type", sa.Enum("doctor", "facility", name="providertype"), nullable=False),
         sa.Column("gender", sa.Enum("female", "male", name="gender"), nullable=True),
         sa.Column("languages", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("specialty_code", sa.Text(collation="C"), nullable=False),
         sa.Column("network_id", sa.Integer(), nullable=False),
         postgresql_partition_by="LIST (network_id)",
     )
     op.create_index(
-        op.f("ix_specialty_index_specialty_code_latitude_band_lng"),
+        op.f("ix_specialty_index_specialty_code_latitude_band_longitude_band"),
         "specialty_index",
-        ["specialty_code", "latitude_band", "lng"],
+        ["specialty_code", "latitude_band", "longitude_band"],
         unique=False,
     )
     op.create_table(
@@ -461,17 +500,21 @@ def downgrade() -> None:
     op.drop_table("data_export")
     op.drop_table("zip_code")
     op.drop_index(
-        op.f("ix_specialty_index_specialty_code_latitude_band_lng"), table_name="specialty_index"
+        op.f("ix_specialty_index_specialty_code_latitude_band_longitude_band"),
+        table_name="specialty_index",
     )
     op.drop_table("specialty_index")
     op.drop_index(op.f("ix_provider_provider_id"), table_name="provider")
     op.drop_table("provider")
-    op.drop_index(op.f("ix_price_service_code_latitude_band_lng"), table_name="price")
+    op.drop_index(
+        op.f("ix_price_index_service_code_latitude_band_longitude_band"), table_name="price_index"
+    )
+    op.drop_table("price_index")
     op.drop_index(op.f("ix_price_provider_id_service_code"), table_name="price")
     op.drop_table("price")
     op.drop_index(op.f("ix_name_token_token"), table_name="name_token")
     op.drop_table("name_token")
-    op.drop_index(op.f("ix_name_index_latitude_band_token_lng"), table_name="name_index")
+    op.drop_index(op.f("ix_name_index_latitude_band_token_longitude_band"), table_name="name_index")
     op.drop_table("name_index")
     op.drop_table("insurer")
     op.drop_table("geocoded_address")
