@@ -1,6 +1,10 @@
 import pytest
+from sqlalchemy import update
 
 from forecost.catalog.models import BenefitCategory
+from forecost.extensions import db
+from forecost.plans.models import Plan
+from tests.support.plans import build_plan_terms, build_rule
 from tests.support.providers import HOSPITAL, build_price
 from tests.support.search import (
     KNEE_MRI,
@@ -91,6 +95,18 @@ def test_maximum_makes_the_cost_uniform(member, load_mri_prices, oop_max_met, ex
     assert get_cost_summary(member)["uniformReason"] == expected_reason
 
 
+def test_maximum_is_not_the_reason_under_a_rule_that_ignores_it(app, member, load_mri_prices):
+    rule = build_rule(deductible_applies=False).model_copy(update={"oop_max_applies": False})
+    terms = build_plan_terms(benefits={BenefitCategory.IMAGING: {"rule": rule}})
+    with app.app_context():
+        db.session.execute(update(Plan).values(terms_json=terms.model_dump(mode="json")))
+        db.session.commit()
+    load_mri_prices(400, 1200)
+    member.patch("/benefits", json={"oopMaxMet": "7500"})
+
+    assert get_cost_summary(member)["uniformReason"] == "other"
+
+
 def test_price_level_is_low_at_80_percent_and_high_at_125_percent(member, load_mri_prices):
     load_mri_prices(800, 800.01, 1000, 1249.99, 1250)
 
@@ -106,3 +122,11 @@ def test_there_is_no_price_level_with_fewer_than_five_prices(member, load_mri_pr
 @pytest.mark.usefixtures("hospital_and_cheaper_centers")
 def test_filter_does_not_change_the_price_level(member):
     assert get_price_levels(member, isHospital="true") == ["high"]
+
+
+def test_price_level_ignores_prices_outside_the_radius(member, load_providers):
+    entries = [build_facility(npi, miles=1 if npi <= 5 else 6) for npi in range(1, 12)]
+    prices = {(npi, KNEE_MRI): build_price(400 if npi <= 5 else 2000) for npi in range(1, 12)}
+    load_providers(entries, prices)
+
+    assert get_price_levels(member, radius=5) == ["typical"] * 5
