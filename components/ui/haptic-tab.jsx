@@ -16,6 +16,8 @@ export function HapticTab({ onPress, style, ...props }) {
 			style={[style, FULL_WIDTH]}
 			pressOpacity={0.5}
 			onPress={handlePress}
+			// The navigator's unused handler would cancel a press that lasts over 500 ms.
+			onLongPress={undefined}
 		/>
 	);
 }
