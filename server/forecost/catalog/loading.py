@@ -61,7 +61,7 @@ def _build_service(
     benefit_category = profile.get("benefit_category")
     return Service(
         code=row["code"],
-        billing_code=row["code"].removesuffix("-screening"),
+        billing_code=row["code"].partition("-")[0],
         label=row["label"],
         short_label=row["label"].partition(",")[0],
         description=row["description"],

@@ -84,7 +84,7 @@ class ServiceGroup:
 
 @dataclass(frozen=True)
 class Service:
-    # Equals billing_code, except for a screening that shares its billing code with a diagnostic.
+    # The billing code, with a suffix where services share one: 45378-screening, 73721-hip.
     code: str
     billing_code: str
     label: str
