@@ -7,7 +7,8 @@ const { error, status } = spawnSync('poetry', [
 	'run',
 	'python',
 	'-c',
-	'import flask_sqlalchemy',
+	// Any dependency shows that the packages are installed, and this one imports quickly.
+	'import anyascii',
 ]);
 
 if (error) {

@@ -9,6 +9,8 @@ from threading import Thread
 from flask import Flask
 from werkzeug.serving import make_server
 
+SHUTDOWN_POLL_SECONDS = 0.05
+
 # Werkzeug's access log prints query strings, which hold search terms and coordinates.
 logging.getLogger("werkzeug").setLevel(logging.WARNING)
 
@@ -23,7 +25,7 @@ def find_free_port() -> int:
 def serve_in_thread(app: Flask, port: int = 0, host: str = "127.0.0.1") -> Iterator[int]:
     """Serve `app` and yield its port. Port 0 selects a free one."""
     server = make_server(host, port, app, threaded=True)
-    Thread(target=server.serve_forever, daemon=True).start()
+    Thread(target=server.serve_forever, args=[SHUTDOWN_POLL_SECONDS], daemon=True).start()
     try:
         yield server.port
     finally:
