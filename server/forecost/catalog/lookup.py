@@ -2,6 +2,7 @@
 
 from forecost.catalog.loading import load_groups, load_services, load_specialties
 from forecost.catalog.models import Service, ServiceGroup, Specialty
+from forecost.errors import NotFoundError
 
 _SERVICES = {service.code: service for service in load_services()}
 _GROUPS = {group.code: group for group in load_groups()}
@@ -10,6 +11,13 @@ _SPECIALTIES = {specialty.code: specialty for specialty in load_specialties()}
 
 def list_services() -> list[Service]:
     return list(_SERVICES.values())
+
+
+def get_service(code: str) -> Service:
+    service = find_service(code)
+    if service is None:
+        raise NotFoundError("service")
+    return service
 
 
 def find_service(code: str) -> Service | None:

@@ -1,10 +1,10 @@
 """Quotes for the services of one provider."""
 
 from forecost.benefits.member_plan import MemberPlan
-from forecost.catalog.lookup import find_service, list_services
+from forecost.catalog.lookup import find_service, get_service, list_services
 from forecost.catalog.matching import filter_services
 from forecost.catalog.models import Service
-from forecost.errors import InvalidFieldsError, NotFoundError
+from forecost.errors import InvalidFieldsError
 from forecost.estimates.quotes import quote_service
 from forecost.estimates.schemas import (
     ProviderServicePage,
@@ -24,9 +24,7 @@ PAGE_SIZE = 25
 def get_service_quote(
     provider_id: str, service_code: str, member_plan: MemberPlan
 ) -> QuoteResponse:
-    service = find_service(service_code)
-    if service is None:
-        raise NotFoundError("service")
+    service = get_service(service_code)
     counterpart = find_service(service.counterpart_code) if service.counterpart_code else None
     provider = get_provider(member_plan.network_id, provider_id)
     services = [service, counterpart] if counterpart else [service]

@@ -3,9 +3,8 @@
 from decimal import Decimal
 
 from forecost.benefits.member_plan import MemberPlan
-from forecost.catalog.lookup import find_service, list_specialties
+from forecost.catalog.lookup import get_service, list_specialties
 from forecost.catalog.models import PricingType, Service
-from forecost.errors import NotFoundError
 from forecost.estimates.visits import calculate_member_cost
 from forecost.providers.queries import find_prices, get_provider
 from forecost.providers.schemas import ProviderResponse
@@ -35,9 +34,7 @@ def compare_provider(
 ) -> ComparisonResponse:
     network_id = member_plan.network_id
     provider = get_provider(network_id, provider_id)
-    service = find_service(query.service)
-    if service is None:
-        raise NotFoundError("service")
+    service = get_service(query.service)
     price = find_prices(network_id, [provider.id], [service.code]).get((provider.id, service.code))
     if price is None:
         return ComparisonResponse(price_level=None, cheaper_option=None)
